@@ -1,0 +1,86 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { kinks } from '@turf/kinks';
+import polylabel from 'polylabel';
+import { distanceM, type Point } from './geo';
+import { localPlane, type Offset } from './localPlane';
+
+export const AREA_LIMITS = {
+  minCorners: 3,
+  maxCorners: 20,
+  minKm2: 0.01,
+  maxKm2: 25,
+  maxSpanM: 100_000,
+} as const;
+
+/** A GeoJSON Polygon with one closed ring. */
+export interface AreaPolygon {
+  type: 'Polygon';
+  coordinates: [[lon: number, lat: number][]];
+}
+
+const closed = <Corner>(corners: Corner[]) => [...corners, ...corners.slice(0, 1)];
+
+const edgesOf = <Corner>(corners: Corner[]) =>
+  corners.map((from, index) => [from, corners[(index + 1) % corners.length] ?? from] as const);
+
+const flatPolygon = (ring: Offset[]) => ({ type: 'Polygon' as const, coordinates: [closed(ring)] });
+
+function flatten(corners: Point[]) {
+  const plane = localPlane(corners[0] ?? { lat: 0, lon: 0 });
+  return { plane, ring: corners.map(plane.toOffset) };
+}
+
+export const polygonFromCorners = (corners: Point[]): AreaPolygon => ({
+  type: 'Polygon',
+  coordinates: [closed(corners).map(({ lat, lon }) => [lon, lat])],
+});
+
+/** Without the closing point, or a corner that was entered twice running. */
+export const cornersOf = (polygon: AreaPolygon): Point[] =>
+  edgesOf(polygon.coordinates[0])
+    .filter(([from, to]) => from[0] !== to[0] || from[1] !== to[1])
+    .map(([[lon, lat]]) => ({ lat, lon }));
+
+export function areaKm2(corners: Point[]) {
+  const doubled = edgesOf(flatten(corners).ring).reduce(
+    (sum, [[x1, y1], [x2, y2]]) => sum + x1 * y2 - x2 * y1,
+    0,
+  );
+  return Math.abs(doubled) / 2 / 1e6;
+}
+
+export function areaProblem(corners: Point[]) {
+  if (corners.length < AREA_LIMITS.minCorners) return 'area_too_few_corners';
+  if (corners.length > AREA_LIMITS.maxCorners) return 'area_too_many_corners';
+  if (kinks(flatPolygon(flatten(corners).ring)).features.length > 0) return 'area_edges_cross';
+  const km2 = areaKm2(corners);
+  if (km2 < AREA_LIMITS.minKm2) return 'area_too_small';
+  if (km2 > AREA_LIMITS.maxKm2) return 'area_too_large';
+  // A hair-thin shape could otherwise put half a continent "at" one place.
+  const tooLong = corners.some(a => corners.some(b => distanceM(a, b) > AREA_LIMITS.maxSpanM));
+  return tooLong ? 'area_too_long' : null;
+}
+
+/** The point deepest inside a shape, clear of its holes: a centroid can fall outside. */
+export function pointInside(corners: Point[], holes: Point[][] = []): Point {
+  const { plane, ring } = flatten(corners);
+  const [east, north] = polylabel([ring, ...holes.map(hole => hole.map(plane.toOffset))], 1);
+  return plane.toPoint([east, north]);
+}
+
+function distanceToEdge([x, y]: Offset, [x1, y1]: Offset, [x2, y2]: Offset) {
+  const [dx, dy] = [x2 - x1, y2 - y1];
+  const along = Math.max(
+    0,
+    Math.min(1, ((x - x1) * dx + (y - y1) * dy) / (dx * dx + dy * dy) || 0),
+  );
+  return Math.hypot(x - x1 - along * dx, y - y1 - along * dy);
+}
+
+/** Zero inside the area. */
+export function distanceToAreaM(point: Point, polygon: AreaPolygon) {
+  const { plane, ring } = flatten(cornersOf(polygon));
+  const offset = plane.toOffset(point);
+  if (booleanPointInPolygon(offset, flatPolygon(ring))) return 0;
+  return Math.min(...edgesOf(ring).map(([from, to]) => distanceToEdge(offset, from, to)));
+}

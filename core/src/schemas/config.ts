@@ -1,0 +1,14 @@
+import * as z from 'zod';
+import { latSchema, lonSchema } from './common';
+
+export const configSchema = z.object({
+  tile_url: z.string().describe('Vector tiles in the Mapbox Streets v8 layout, with {z}/{x}/{y}'),
+  attribution: z.array(z.object({ text: z.string(), url: z.string() })),
+  mapbox_logo: z.boolean().describe('Whether the tiles are from Mapbox, whose logo must then show'),
+  worldview: z.string().describe("Whose view of disputed borders the map draws, as Mapbox's code"),
+  home_city: z.object({ lat: latSchema, lon: lonSchema }),
+  public_url: z.string(),
+  contact_url: z.string().nullable(),
+  privacy_url: z.string().nullable(),
+});
+export type Config = z.infer<typeof configSchema>;

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { TIME_WINDOWS } from '../timeWindow';
+import {
+  bboxSchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  numberTextSchema,
+  pageQuerySchema,
+} from './common';
+import { postKindSchema } from './posts';
+
+const mapFilterSchema = z.object({
+  bbox: bboxSchema,
+  window: z.enum(TIME_WINDOWS).default('5d'),
+  kind: z.preprocess(kind => (kind === '' ? undefined : kind), postKindSchema.optional()),
+});
+export type MapFilter = z.infer<typeof mapFilterSchema>;
+
+export const mapQuerySchema = mapFilterSchema.extend({
+  zoom: numberTextSchema.pipe(z.number().min(0).max(24)),
+});
+export type MapQuery = z.infer<typeof mapQuerySchema>;
+
+export const mapListQuerySchema = mapFilterSchema.extend(pageQuerySchema.shape);
+export const eventsQuerySchema = pageQuerySchema.extend({ bbox: bboxSchema });
+
+export const pinSchema = z.object({
+  id: idSchema,
+  kind: postKindSchema,
+  lat: latSchema,
+  lon: lonSchema,
+  title: z.string().nullable(),
+  dimmed: z.boolean().describe('Ended, or reported gone'),
+});
+export type Pin = z.infer<typeof pinSchema>;
+
+export const clusterSchema = z.object({ lat: latSchema, lon: lonSchema, count: z.int() });
+export type Cluster = z.infer<typeof clusterSchema>;
+
+export const mapReplySchema = z.object({
+  pins: z.array(pinSchema),
+  clusters: z.array(clusterSchema),
+  truncated: z.boolean(),
+});
+export type MapReply = z.infer<typeof mapReplySchema>;

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { EVENT_RADIUS_KM } from '../limits';
+import { LEVELS } from '../reputation';
+import { quickAnswerSchema } from './answers';
+import { idSchema, instantSchema, listOf } from './common';
+import { placeSchema } from './places';
+import { postSchema } from './posts';
+
+export const NOTIFICATION_KINDS = [
+  'followed',
+  'nearby_event',
+  'arrival',
+  'answer',
+  'tip',
+  'level',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+/** Facts rather than sentences: `wordNotification` puts them in the reader's language. */
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: z.enum(NOTIFICATION_KINDS),
+  post_id: idSchema.nullable(),
+  created_at: instantSchema,
+  read: z.boolean(),
+  silent: z.boolean().describe('Raised in quiet hours: listed, but never shown as an alert'),
+  place_name: z.string().nullable(),
+  post: postSchema.pick({ kind: true, title: true, body: true, quick_question: true }).nullable(),
+  answer: z
+    .object({ body: z.string(), quick_answer: quickAnswerSchema.nullable(), is_live: z.boolean() })
+    .nullable(),
+  other_places: z.int().describe('Further places reached in the same arrival'),
+  level: z.enum(LEVELS).nullable(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationPageSchema = listOf(notificationSchema).extend({ unread_count: z.int() });
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+export const markReadSchema = z.object({
+  through_id: idSchema.describe('This notification and all older ones'),
+});
+
+export const pushPayloadSchema = notificationSchema
+  .pick({ id: true, kind: true, post_id: true, created_at: true, silent: true })
+  .extend({ title: z.string(), body: z.string() });
+export type PushPayload = z.infer<typeof pushPayloadSchema>;
+
+export const pushTokenSchema = z.object({ token: z.string().regex(/^[!-~]{8,1024}$/) });
+
+function isTimeZone(timeZone: string) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const clockTimeSchema = z.iso.time({ precision: -1 });
+
+export const quietHoursSchema = z.object({
+  start: clockTimeSchema,
+  end: clockTimeSchema,
+  time_zone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
+});
+export type QuietHours = z.infer<typeof quietHoursSchema>;
+
+export const NOTIFICATION_TOGGLES = ['followed', 'nearby_events', 'arrival', 'my_answers'] as const;
+
+export const notificationPrefsSchema = z.object({
+  followed: z.boolean(),
+  nearby_events: z.boolean(),
+  arrival: z.boolean(),
+  my_answers: z.boolean(),
+  event_radius_km: z.int().min(EVENT_RADIUS_KM.min).max(EVENT_RADIUS_KM.max),
+  quiet_hours: quietHoursSchema.nullable(),
+});
+export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
+export const notificationPrefChangesSchema = notificationPrefsSchema.partial();
+
+export const regionSchema = placeSchema
+  .pick({ lat: true, lon: true, polygon: true })
+  .extend({ place_id: idSchema });
+export type Region = z.infer<typeof regionSchema>;
+export const positionReplySchema = z.object({ regions: z.array(regionSchema) });

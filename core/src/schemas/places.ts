@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { areaProblem, cornersOf, pointInside, polygonFromCorners } from '../area';
+import { TEXT_LENGTHS } from '../limits';
+import { textSchema } from '../text';
+import { flag, idSchema, latSchema, lonSchema, numberTextSchema } from './common';
+
+export const polygonSchema = z.object({
+  type: z.literal('Polygon'),
+  coordinates: z.tuple([z.array(z.tuple([lonSchema, latSchema]))]),
+});
+
+export const placeSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  lat: latSchema,
+  lon: lonSchema,
+  polygon: polygonSchema.nullable(),
+  category: z.string().nullable(),
+  street: z.string().nullable(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeNameSchema = textSchema(TEXT_LENGTHS.placeName);
+
+/** Takes a point or a polygon, and gives both: an area's point lies inside it. */
+export const newPlaceSchema = z
+  .object({
+    id: idSchema,
+    name: placeNameSchema,
+    lat: latSchema.optional(),
+    lon: lonSchema.optional(),
+    polygon: polygonSchema.nullish(),
+  })
+  .transform(({ id, name, lat, lon, polygon }, context): Omit<Place, 'category' | 'street'> => {
+    if (polygon) {
+      const corners = cornersOf(polygon);
+      const problem = areaProblem(corners);
+      flag(context, 'polygon', problem);
+      return problem
+        ? z.NEVER
+        : { id, name, ...pointInside(corners), polygon: polygonFromCorners(corners) };
+    }
+    if (lat !== undefined && lon !== undefined) return { id, name, lat, lon, polygon: null };
+    flag(context, lat === undefined ? 'lat' : 'lon', 'A place needs lat and lon, or a polygon');
+    return z.NEVER;
+  });
+export type NewPlaceInput = z.input<typeof newPlaceSchema>;
+export type NewPlace = z.output<typeof newPlaceSchema>;
+
+/** Existing places this close to a dropped pin are offered before a new one is made. */
+export const SAME_PLACE_RADIUS_M = 50;
+
+export const placeSearchSchema = z.object({
+  q: z.string().max(300).optional().describe('Leave out to list the nearest places'),
+  lat: numberTextSchema.pipe(latSchema).optional(),
+  lon: numberTextSchema.pipe(lonSchema).optional(),
+});

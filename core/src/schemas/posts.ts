@@ -1,0 +1,137 @@
+import * as z from 'zod';
+import { eventEndProblem } from '../eventTime';
+import { MAX_UNCLUSTERED_PINS, TEXT_LENGTHS } from '../limits';
+import { lengthBeside, QUICK_QUESTIONS } from '../quick';
+import { SIGHTING_STATES } from '../sightings';
+import { cleanTextSchema, lengthProblem, textSchema } from '../text';
+import { answerSchema, contributionSchema } from './answers';
+import {
+  fixSchema,
+  flag,
+  idSchema,
+  instantSchema,
+  photoKeysSchema,
+  timeInputSchema,
+} from './common';
+import { placeSchema } from './places';
+
+export const POST_KINDS = ['question', 'psa', 'event'] as const;
+export const POST_STATUSES = ['active', 'resolved', 'expired', 'removed'] as const;
+export const PSA_CATEGORIES = [
+  'sale',
+  'closure',
+  'hazard',
+  'lost_found',
+  'lineup',
+  'event',
+  'other',
+] as const;
+export type PostKind = (typeof POST_KINDS)[number];
+export type PostStatus = (typeof POST_STATUSES)[number];
+export type PsaCategory = (typeof PSA_CATEGORIES)[number];
+
+export const postKindSchema = z.enum(POST_KINDS);
+export const quickQuestionSchema = z.enum(QUICK_QUESTIONS);
+const psaCategorySchema = z.enum(PSA_CATEGORIES);
+
+/** A post as lists show it. */
+export const postSchema = contributionSchema.extend({
+  kind: postKindSchema,
+  status: z.enum(POST_STATUSES),
+  place_id: idSchema,
+  place: placeSchema,
+  title: z.string().nullable(),
+  psa_category: psaCategorySchema.nullable(),
+  quick_question: quickQuestionSchema.nullable(),
+  live_only: z.boolean(),
+  starts_at: instantSchema.nullable(),
+  ends_at: instantSchema.nullable(),
+  expires_at: instantSchema,
+  answer_count: z.int(),
+  confirmed_at: instantSchema.nullable().describe('When someone last saw that a PSA still holds'),
+  reported_gone: z.boolean(),
+});
+export type Post = z.infer<typeof postSchema>;
+
+export const postDetailSchema = postSchema.extend({
+  answers: z.array(answerSchema).describe('Oldest first'),
+  following: z.boolean().describe('Whether the caller follows the place'),
+  me_too: z.boolean(),
+  me_too_count: z.int(),
+});
+export type PostDetail = z.infer<typeof postDetailSchema>;
+
+const newPostBase = z.object({
+  id: idSchema,
+  place_id: idSchema,
+  photos: photoKeysSchema.default([]),
+});
+
+const newQuestionSchema = newPostBase
+  .extend({
+    kind: z.literal('question'),
+    body: cleanTextSchema.default(''),
+    quick_question: quickQuestionSchema.nullish(),
+    live_only: z.boolean().default(false),
+  })
+  .superRefine(({ body, quick_question }, context) =>
+    flag(context, 'body', lengthProblem(body, lengthBeside(quick_question, TEXT_LENGTHS.question))),
+  );
+
+const newPsaSchema = newPostBase.extend({
+  kind: z.literal('psa'),
+  body: textSchema(TEXT_LENGTHS.psa),
+  psa_category: psaCategorySchema,
+});
+
+const newEventSchema = newPostBase
+  .extend({
+    kind: z.literal('event'),
+    title: textSchema(TEXT_LENGTHS.eventTitle),
+    body: textSchema(TEXT_LENGTHS.eventDescription).default(''),
+    starts_at: timeInputSchema,
+    ends_at: timeInputSchema.nullish(),
+  })
+  .superRefine(({ starts_at, ends_at }, context) =>
+    flag(
+      context,
+      'ends_at',
+      eventEndProblem(Date.parse(starts_at), ends_at ? Date.parse(ends_at) : null),
+    ),
+  );
+
+/** An event's start also depends on the clock, so callers check it with `eventStartProblem`. */
+export const newPostSchema = z.discriminatedUnion('kind', [
+  newQuestionSchema,
+  newPsaSchema,
+  newEventSchema,
+]);
+export type NewPostInput = z.input<typeof newPostSchema>;
+export type NewPost = z.output<typeof newPostSchema>;
+
+/** Laid over the stored post, which must then pass `newPostSchema`. */
+export const postChangesSchema = z
+  .object({
+    body: cleanTextSchema,
+    title: cleanTextSchema,
+    psa_category: psaCategorySchema,
+    starts_at: timeInputSchema,
+    ends_at: timeInputSchema.nullable(),
+    photos: photoKeysSchema,
+  })
+  .partial();
+export type PostChanges = z.infer<typeof postChangesSchema>;
+
+export const postIdsQuerySchema = z.object({
+  ids: z
+    .string()
+    .describe('Post ids, separated by commas')
+    .transform(text => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_UNCLUSTERED_PINS)),
+});
+
+export const newSightingSchema = z.object({
+  state: z.enum(SIGHTING_STATES),
+  fix: fixSchema.nullish().describe('Only the author may say "gone" without one'),
+});
+export type NewSighting = z.infer<typeof newSightingSchema>;

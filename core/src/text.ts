@@ -1,0 +1,41 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as z from 'zod';
+import type { Length } from './limits';
+
+const BYTES_PER_CHARACTER = 32;
+// Cs is half a surrogate pair, which UTF-8 cannot store.
+const UNSTORABLE = /(?![\r\n])[\p{Cc}\p{Cs}]/gu;
+
+export const cleanText = (text: string) => text.replace(UNSTORABLE, '').trim();
+
+export const countCharacters = (text: string) => countGraphemes(cleanText(text));
+
+export function lengthProblem(text: string, { min, max }: Length) {
+  if (new TextEncoder().encode(cleanText(text)).length > max * BYTES_PER_CHARACTER) {
+    return 'text_too_long';
+  }
+  const count = countCharacters(text);
+  if (count > max) return 'text_too_long';
+  return count < min ? 'text_too_short' : null;
+}
+
+export const cleanTextSchema = z.string().overwrite(cleanText);
+
+export const textSchema = (length: Length) =>
+  cleanTextSchema
+    .superRefine((text, context) => {
+      const problem = lengthProblem(text, length);
+      if (problem) context.addIssue({ code: 'custom', message: problem, params: { ...length } });
+    })
+    .describe(`${length.min}–${length.max} visible characters`);
+
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Unicode lays out each script's digits as an unbroken run from zero to nine. */
+export const toAsciiDigits = (text: string) =>
+  text.replace(/\p{Nd}/gu, digit => {
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let offset = 0;
+    while (isDigit(codePoint - offset - 1)) offset++;
+    return String(offset % 10);
+  });

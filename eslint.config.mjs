@@ -1,0 +1,133 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import i18next from 'eslint-plugin-i18next';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TOOLING = ['./dev', './e2e', './bench'];
+
+const noEnvironmentSwitch = {
+  selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+  message: 'Product code behaves the same everywhere. Hand the difference in from an entry point.',
+};
+
+const noLeftOrRight = {
+  selector:
+    'ObjectExpression > Property[key.name=/^(left|right|(margin|padding|border).*(Left|Right).*)$/]',
+  message: 'Use start and end, so that the layout mirrors in Arabic.',
+};
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.data',
+    '**/.expo',
+    '**/test-results',
+    '**/playwright-report',
+    'mobile/android',
+    'mobile/ios',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/ignore': ['node_modules'],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-duplicate-imports': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // Redux Toolkit spells "no argument" as void, and its reducers delete by key.
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-dynamic-delete': 'off',
+    },
+  },
+  {
+    files: ['{core,server,mobile}/src/**/*.{ts,tsx}', 'mobile/index.js'],
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            { target: './core', from: ['./server', './mobile', ...TOOLING] },
+            { target: './server', from: ['./mobile', ...TOOLING] },
+            { target: './mobile', from: ['./server', ...TOOLING] },
+          ],
+        },
+      ],
+      'no-restricted-syntax': ['error', noEnvironmentSwitch],
+    },
+  },
+  {
+    files: ['{core,server,mobile}/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        {
+          allowForKnownSafePromises: [
+            { from: 'package', package: '@reduxjs/toolkit', name: 'SafePromise' },
+          ],
+        },
+      ],
+      '@typescript-eslint/no-unsafe-call': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  {
+    files: ['core/src/**'],
+    rules: { 'import-x/no-nodejs-modules': 'error' },
+  },
+  {
+    files: ['{mobile/src,dev}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'title',
+              'label',
+              'message',
+              'hint',
+              'placeholder',
+              'aria-label',
+              '.*Label',
+              'alt',
+            ],
+          },
+        },
+      ],
+      'no-restricted-syntax': ['error', noEnvironmentSwitch, noLeftOrRight],
+    },
+  },
+  {
+    files: ['**/__tests__/**', 'e2e/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: ['**/*.cjs', 'mobile/*.config.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

@@ -1,0 +1,144 @@
+import type { NotificationKind } from '@askyonder/core';
+import type { ComponentType } from 'react';
+import type { CameraViewProps, DateTimePickerProps, MapViewProps, RawImage } from './viewTypes';
+
+export type Unsubscribe = () => void;
+
+/** `undecided` can still be asked for; after `denied`, only the system settings can change it. */
+export type Permission = 'granted' | 'undecided' | 'denied';
+export type LocationPermission = Permission | 'approximate';
+
+export interface PermissionGate<State = Permission> {
+  /** Never prompts. */
+  checkPermission(): Promise<State>;
+  requestPermission(): Promise<State>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** Holds the sign-in token. */
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface LocationReading {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  /** Epoch milliseconds on the phone's clock. */
+  takenAt: number;
+  mocked: boolean;
+}
+
+export interface LocationSource extends PermissionGate<LocationPermission> {
+  /** Asks for a new reading. Rejects when none comes in time. */
+  read(): Promise<LocationReading>;
+  watch(onReading: (reading: LocationReading) => void): Unsubscribe;
+  /** Keeps watches running off screen. Android shows `notice` meanwhile. False when refused. */
+  startBackground(notice: { title: string; body: string }): Promise<boolean>;
+  stopBackground(): Promise<void>;
+}
+
+export interface ShownNotification {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  /** The deep link that a tap opens. */
+  link: string;
+}
+
+export interface Notifier extends PermissionGate {
+  /** Creates or renames one channel for each kind. */
+  nameChannels(names: Record<NotificationKind, string>): Promise<void>;
+  show(notification: ShownNotification): Promise<void>;
+  clearAll(): Promise<void>;
+}
+
+/** Deep links, whether from another app or from a tapped notification. */
+export interface IncomingLinks {
+  /** The link that started the app. */
+  initial(): Promise<string | null>;
+  watch(onLink: (link: string) => void): Unsubscribe;
+}
+
+export interface Images {
+  /** Opens the gallery. Some pickers return more than `limit`. */
+  pick(limit: number): Promise<RawImage[]>;
+  /** Re-encodes as an upright JPEG within the photo size limit, in a temporary file. */
+  toJpeg(image: RawImage): Promise<RawImage>;
+}
+
+/** Draft photos, by a name that stays valid when the app's folder moves. */
+export interface PhotoFiles {
+  /** Moves a temporary file to where the system will not clear it, and returns its name. */
+  keep(temporaryUri: string): Promise<string>;
+  /** An address that an image view can show. Null when the file is gone. */
+  locate(name: string): Promise<string | null>;
+  remove(name: string): Promise<void>;
+}
+
+export interface PhotoUpload {
+  url: string;
+  headers: Record<string, string>;
+  fields: Record<string, string>;
+  /** From `PhotoFiles.locate`; sent as the multipart file `photo`. */
+  uri: string;
+  onProgress(fraction: number): void;
+}
+
+export interface Network {
+  fetch: typeof fetch;
+  /** Resolves with any HTTP reply, and rejects when none arrives. */
+  upload(upload: PhotoUpload): Promise<{ status: number; body: string; retryAfter: string | null }>;
+  /** Reports the present state, then each change. */
+  watch(onChange: (connected: boolean) => void): Unsubscribe;
+}
+
+/** The periodic wake-up. Its work is defined at the entry point, as it may run with no screen. */
+export interface BackgroundTask {
+  schedule(): Promise<void>;
+  cancel(): Promise<void>;
+}
+
+export interface System {
+  /** BCP 47 tags, most preferred first. */
+  languageTags(): string[];
+  /** ISO 3166 alpha-2. */
+  region(): string | null;
+  timeZone(): string;
+  usesMiles(): boolean;
+  newId(): string;
+  /** A short haptic that confirms an action. */
+  buzz(): void;
+  share(content: { title: string; url: string }): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+/** Everything the app needs from the phone. An entry point hands one to `<App>`. */
+export interface Device {
+  /** Without a trailing slash. */
+  serverUrl: string;
+  MapView: ComponentType<MapViewProps>;
+  CameraView: ComponentType<CameraViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  camera: PermissionGate;
+  storage: KeyValueStore;
+  secrets: SecretStore;
+  location: LocationSource;
+  notifications: Notifier;
+  links: IncomingLinks;
+  images: Images;
+  files: PhotoFiles;
+  network: Network;
+  backgroundTask: BackgroundTask;
+  system: System;
+}
