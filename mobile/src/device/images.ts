@@ -1,0 +1,40 @@
+import { PHOTO_LIMITS } from '@askyonder/core';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { Images } from './types';
+
+const JPEG_QUALITY = 0.8;
+
+function sizeWithinLimit({ width, height }: { width: number; height: number }) {
+  const scale = Math.min(1, PHOTO_LIMITS.longEdgePx / Math.max(width, height));
+  const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
+  return { width: scaled(width), height: scaled(height) };
+}
+
+export const images: Images = {
+  // The system's own picker, which needs no permission.
+  async pick(limit) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: limit,
+    });
+    return (assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
+  },
+
+  async toJpeg({ uri }) {
+    const context = ImageManipulator.manipulate(uri);
+    const bitmaps: { release(): void }[] = [context];
+    try {
+      // Measured once decoded, as cameras and pickers may report the size before it is turned upright.
+      const upright = await context.renderAsync();
+      bitmaps.push(upright);
+      const resized = await context.resize(sizeWithinLimit(upright)).renderAsync();
+      bitmaps.push(resized);
+      return await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    } finally {
+      bitmaps.forEach(bitmap => bitmap.release());
+    }
+  },
+};
