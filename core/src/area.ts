@@ -1,6 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { kinks } from '@turf/kinks';
-import polylabel from 'polylabel';
 import { distanceM, type Point } from './geo';
 import { localPlane, type Offset } from './localPlane';
 
@@ -61,11 +60,26 @@ export function areaProblem(corners: Point[]) {
   return tooLong ? 'area_too_long' : null;
 }
 
-/** The point deepest inside a shape, clear of its holes: a centroid can fall outside. */
+const widest = (spans: (readonly [number, number])[]) =>
+  spans.reduce((best, span) => (span[1] - span[0] >= best[1] - best[0] ? span : best), [0, 0]);
+
+const middle = ([from, to]: readonly [number, number]) => (from + to) / 2;
+
+const ascending = (numbers: number[]) => numbers.sort((a, b) => a - b);
+
+/**
+ * A centroid can fall outside a shape or in a hole. This cuts the shape from west to east, clear
+ * of its corners, and takes the middle of the longest piece.
+ */
 export function pointInside(corners: Point[], holes: Point[][] = []): Point {
   const { plane, ring } = flatten(corners);
-  const [east, north] = polylabel([ring, ...holes.map(hole => hole.map(plane.toOffset))], 1);
-  return plane.toPoint([east, north]);
+  const edges = [ring, ...holes.map(hole => hole.map(plane.toOffset))].flatMap(edgesOf);
+  const north = middle(widest(edgesOf(ascending(edges.map(([[, y]]) => y)))));
+  const crossings = edges
+    .filter(([[, y1], [, y2]]) => y1 < north !== y2 < north)
+    .map(([[x1, y1], [x2, y2]]) => x1 + ((north - y1) / (y2 - y1)) * (x2 - x1));
+  const pieces = edgesOf(ascending(crossings)).filter((_, index) => index % 2 === 0);
+  return plane.toPoint([middle(widest(pieces)), north]);
 }
 
 function distanceToEdge([x, y]: Offset, [x1, y1]: Offset, [x2, y2]: Offset) {
