@@ -10,7 +10,7 @@ import { roadLayers } from './roads';
 export { MAP_FONT } from './labels';
 
 /** Mapbox Streets stops here; closer views enlarge these tiles. */
-export const MAX_TILE_ZOOM = 16;
+const MAX_TILE_ZOOM = 16;
 
 export interface StreetMapOptions {
   scheme: ColorScheme;

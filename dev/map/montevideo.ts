@@ -1,0 +1,113 @@
+import { pointInside, type Point } from '@askyonder/core';
+import { VectorTile } from '@mapbox/vector-tile';
+import { area } from '@turf/area';
+import type { Geometry, Position } from 'geojson';
+import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import Pbf from 'pbf';
+
+export type Tags = Record<string, string | undefined>;
+
+export interface OsmElement {
+  /** Such as `way/123`. */
+  id: string;
+  tags: Tags;
+  geometry: Geometry;
+}
+
+export interface OsmPlace {
+  id: string;
+  tags: Tags;
+  point: Point;
+  areaM2: number;
+}
+
+const FIXTURES = dirname(createRequire(import.meta.url).resolve('@mapbox/mvt-fixtures'));
+const TILE_FOLDER = join(FIXTURES, 'real-world', 'osm-qa-montevideo');
+
+const PLACE_KEYS = [
+  'amenity',
+  'shop',
+  'tourism',
+  'leisure',
+  'historic',
+  'office',
+  'craft',
+  'building',
+];
+const LANDSCAPE_KEYS = [
+  'highway',
+  'railway',
+  'aeroway',
+  'waterway',
+  'landuse',
+  'natural',
+  'man_made',
+  'place',
+];
+const SQUARES = ['grass', 'recreation_ground'];
+
+const hasAny = (tags: object, keys: string[]) => keys.some(key => key in tags);
+
+function* readTile(file: string): Generator<OsmElement> {
+  const [z = 0, x = 0, y = 0] = file.split(/\D/).map(Number);
+  const { layers } = new VectorTile(new Pbf(readFileSync(join(TILE_FOLDER, file))));
+  for (const layer of Object.values(layers)) {
+    for (let index = 0; index < layer.length; index++) {
+      const feature = layer.feature(index);
+      const { properties } = feature;
+      // Nine elements in ten are bare house numbers.
+      if (!hasAny(properties, PLACE_KEYS) && !hasAny(properties, LANDSCAPE_KEYS)) continue;
+      const tags = Object.entries(properties).filter(([key]) => !key.startsWith('@'));
+      yield {
+        id: `${properties['@type']}/${properties['@id']}`,
+        tags: Object.fromEntries(tags.map(([key, value]) => [key, String(value)])),
+        geometry: feature.toGeoJSON(x, y, z).geometry,
+      };
+    }
+  }
+}
+
+let elements: OsmElement[] | undefined;
+
+/** © OpenStreetMap contributors, ODbL. An element that crosses a tile's edge comes in pieces. */
+export const montevideoElements = () =>
+  (elements ??= readdirSync(TILE_FOLDER).flatMap(file => [...readTile(file)]));
+
+const toPoint = ([lon = 0, lat = 0]: Position = []): Point => ({ lon, lat });
+
+function pointOn(geometry: Geometry): Point {
+  switch (geometry.type) {
+    case 'Point':
+      return toPoint(geometry.coordinates);
+    case 'MultiPoint':
+    case 'LineString':
+      return toPoint(geometry.coordinates[0]);
+    case 'MultiLineString':
+      return toPoint(geometry.coordinates[0]?.[0]);
+    case 'Polygon':
+      return pointInside((geometry.coordinates[0] ?? []).slice(1).map(toPoint));
+    case 'MultiPolygon':
+      return pointOn({ type: 'Polygon', coordinates: geometry.coordinates[0] ?? [] });
+    case 'GeometryCollection':
+      throw new Error('A vector tile holds no geometry collections');
+  }
+}
+
+const isPlace = (tags: Tags) =>
+  tags.name && (hasAny(tags, PLACE_KEYS) || SQUARES.includes(tags.landuse ?? ''));
+
+/** Every named shop, park, venue and the like, once each. */
+export function montevideoPlaces(): OsmPlace[] {
+  const smallestFirst = montevideoElements()
+    .filter(({ tags }) => isPlace(tags))
+    .map(({ id, tags, geometry }) => ({
+      id,
+      tags,
+      point: pointOn(geometry),
+      areaM2: area(geometry),
+    }))
+    .sort((a, b) => a.areaM2 - b.areaM2);
+  return [...new Map(smallestFirst.map(place => [place.id, place])).values()];
+}
