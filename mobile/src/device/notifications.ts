@@ -1,0 +1,45 @@
+import { NOTIFICATION_KINDS } from '@askyonder/core';
+import notifee, { AndroidImportance } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { notificationGate } from './permissions';
+import type { Notifier } from './types';
+
+export const ANDROID_APPEARANCE = {
+  smallIcon: 'ic_notification',
+  color: '#00707A',
+  // Without this, a tap does not open the app.
+  pressAction: { id: 'default' },
+};
+
+/** On Android, notifee reads titles and bodies as HTML. */
+const asText = (text: string) =>
+  Platform.OS === 'android'
+    ? text.replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`).replace(/\n/g, '<br>')
+    : text;
+
+export const notifications: Notifier = {
+  ...notificationGate,
+
+  nameChannels: names =>
+    notifee.createChannels(
+      NOTIFICATION_KINDS.map(kind => ({
+        id: kind,
+        name: names[kind],
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      })),
+    ),
+
+  async show({ id, kind, title, body, link }) {
+    await notifee.displayNotification({
+      id,
+      title: asText(title),
+      body: asText(body),
+      data: { link },
+      android: { ...ANDROID_APPEARANCE, channelId: kind },
+      ios: { sound: 'default', threadId: kind },
+    });
+  },
+
+  clearAll: () => notifee.cancelDisplayedNotifications(),
+};

@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Linking, Platform, Share } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import type { System } from './types';
+
+export const system: System = {
+  languageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  region: () => getLocales()[0].regionCode,
+  timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  usesMiles: () => (getLocales()[0].measurementSystem ?? 'metric') !== 'metric',
+  newId: randomUUID,
+  buzz: () => trigger('notificationSuccess'),
+
+  // Android shares only the message, and ignores a url.
+  async share({ title, url }) {
+    await Share.share(
+      Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
+    );
+  },
+
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+
+  openSettings: () => Linking.openSettings(),
+};

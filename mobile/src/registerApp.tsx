@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { defineBackgroundTask } from './device/backgroundTask';
+import type { Device } from './device/types';
+import { catchUpInBackground } from './notifications/catchUp';
+
+/** Call at an entry file's top level: the system may wake the app with no screen. */
+export function registerApp(device: Device) {
+  defineBackgroundTask(() => catchUpInBackground(device));
+  registerRootComponent(() => <App device={device} />);
+}
