@@ -1,34 +1,28 @@
 import { PRESENCE, SECOND } from '@askyonder/core';
-import { Platform } from 'react-native';
-import { startLocationService, stopLocationService } from './locationService';
-import {
-  latestReading,
-  listen,
-  READING_INTERVAL_MS,
-  syncWatch,
-  watchOffScreen,
-} from './locationWatch';
-import { allowsLocation, locationGate } from './permissions';
-import type { LocationReading, LocationSource } from './types';
+import { allowsLocation, READING_INTERVAL_MS, type LocationWatch } from './locationWatch';
+import type { LocationPermission, LocationReading, LocationSource, PermissionGate } from './types';
 
 const FRESH_MS = 2 * READING_INTERVAL_MS;
 const READ_TIMEOUT_MS = 15 * SECOND;
 
-/** A watch opens with a cached or rough reading, so this waits for one that can prove presence. */
-async function read() {
-  const permission = await locationGate.checkPermission();
-  if (!allowsLocation(permission)) throw new Error('Location is not allowed');
+/** What keeps the app alive off screen: Android's foreground service. */
+export interface LocationService {
+  start: LocationSource['startBackground'];
+  stop(): Promise<void>;
+}
 
+/** A watch opens with a cached or rough reading, so this waits a while for a good one. */
+function bestReading(watch: LocationWatch, goodEnoughM: number) {
   return new Promise<LocationReading>((resolve, reject) => {
     let best: LocationReading | undefined;
     const timer = setTimeout(finish, READ_TIMEOUT_MS);
-    const stopListening = listen(consider);
-    consider(latestReading());
+    const stopListening = watch.listen(consider);
+    consider(watch.latest());
 
     function consider(reading: LocationReading | null) {
       if (!reading || Date.now() - reading.takenAt > FRESH_MS) return;
       if (!best || reading.accuracyM <= best.accuracyM) best = reading;
-      if (permission === 'approximate' || best.accuracyM <= PRESENCE.maxAccuracyM) finish();
+      if (best.accuracyM <= goodEnoughM) finish();
     }
 
     function finish() {
@@ -40,20 +34,29 @@ async function read() {
   });
 }
 
-export const location: LocationSource = {
-  read,
-  checkPermission: locationGate.checkPermission,
+export const createLocation = (
+  watch: LocationWatch,
+  gate: PermissionGate<LocationPermission>,
+  service: LocationService,
+): LocationSource => ({
+  checkPermission: gate.checkPermission,
 
   async requestPermission() {
-    const permission = await locationGate.requestPermission();
-    await syncWatch();
+    const permission = await gate.requestPermission();
+    await watch.sync();
     return permission;
+  },
+
+  async read() {
+    const permission = await gate.checkPermission();
+    if (!allowsLocation(permission)) throw new Error('Location is not allowed');
+    return bestReading(watch, permission === 'granted' ? PRESENCE.maxAccuracyM : Infinity);
   },
 
   // iOS has no interval and may report every second.
   watch(onReading) {
     let passedOnAt = 0;
-    return listen(reading => {
+    return watch.listen(reading => {
       if (Math.abs(reading.takenAt - passedOnAt) < READING_INTERVAL_MS / 2) return;
       passedOnAt = reading.takenAt;
       onReading(reading);
@@ -62,14 +65,13 @@ export const location: LocationSource = {
 
   // Neither phone needs the "always" permission for a watch that began on screen.
   async startBackground(notice) {
-    if (!allowsLocation(await locationGate.checkPermission())) return false;
-    if (Platform.OS === 'android' && !(await startLocationService(notice))) return false;
-    await watchOffScreen(true);
-    return true;
+    const started = allowsLocation(await gate.checkPermission()) && (await service.start(notice));
+    if (started) await watch.allowOffScreen(true);
+    return started;
   },
 
   async stopBackground() {
-    await watchOffScreen(false);
-    await stopLocationService();
+    await watch.allowOffScreen(false);
+    await service.stop();
   },
-};
+});

@@ -1,4 +1,6 @@
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { LocationService } from './location';
 import { ANDROID_APPEARANCE } from './notifications';
 
 const SERVICE_ID = 'background-location';
@@ -9,8 +11,8 @@ let endTask: (() => void) | undefined;
 // Android keeps location and JavaScript timers going for as long as this task is pending.
 notifee.registerForegroundService(() => new Promise(resolve => (endTask = resolve)));
 
-/** Android's foreground service. False when refused, as it is while the app is off screen. */
-export async function startLocationService(notice: { title: string; body: string }) {
+async function start(notice: { title: string; body: string }) {
+  if (Platform.OS !== 'android') return true;
   const channelId = await notifee.createChannel({
     id: SERVICE_ID,
     name: notice.title,
@@ -30,15 +32,18 @@ export async function startLocationService(notice: { title: string; body: string
       },
     });
   } catch {
+    // Android refuses to start one while the app is off screen.
     return false;
   }
   started = true;
   return true;
 }
 
-export async function stopLocationService() {
+async function stop() {
   if (!started) return;
   started = false;
   await notifee.stopForegroundService();
   endTask?.();
 }
+
+export const locationService: LocationService = { start, stop };

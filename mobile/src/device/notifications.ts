@@ -1,6 +1,12 @@
 import { NOTIFICATION_KINDS } from '@askyonder/core';
-import notifee, { AndroidImportance } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
+import type { NotificationTaps, Tap } from './links';
 import { notificationGate } from './permissions';
 import type { Notifier } from './types';
 
@@ -42,4 +48,21 @@ export const notifications: Notifier = {
   },
 
   clearAll: () => notifee.cancelDisplayedNotifications(),
+};
+
+function toTap({ id, data }: Notification = {}): Tap | null {
+  return id && typeof data?.link === 'string' ? { id, link: data.link } : null;
+}
+
+export const notificationTaps: NotificationTaps = {
+  initial: async () => toTap((await notifee.getInitialNotification())?.notification),
+
+  listen(onTap) {
+    function onEvent({ type, detail }: Event) {
+      const tap = type === EventType.PRESS && toTap(detail.notification);
+      if (tap) onTap(tap);
+    }
+    notifee.onForegroundEvent(onEvent);
+    notifee.onBackgroundEvent(async event => onEvent(event));
+  },
 };

@@ -11,6 +11,7 @@ import {
   requestNotifications,
   type PermissionStatus,
 } from 'react-native-permissions';
+import { rememberRefusal } from './rememberRefusal';
 import type { LocationPermission, Permission, PermissionGate } from './types';
 
 const STATES: Record<PermissionStatus, Permission> = {
@@ -23,25 +24,12 @@ const STATES: Record<PermissionStatus, Permission> = {
 
 type Question = () => Promise<PermissionStatus>;
 
-/** Android reveals "don't ask again" only in reply to a request, so that reply is remembered. */
 function gate(name: string, look: Question, ask: Question): PermissionGate {
-  const refusedKey = `permission-refused:${name}`;
-  return {
-    async checkPermission() {
-      const state = STATES[await look()];
-      if (!(await AsyncStorage.getItem(refusedKey))) return state;
-      if (state !== 'granted') return 'denied';
-      await AsyncStorage.removeItem(refusedKey);
-      return state;
-    },
-    async requestPermission() {
-      const state = STATES[await ask()];
-      await (state === 'denied' && Platform.OS === 'android'
-        ? AsyncStorage.setItem(refusedKey, 'yes')
-        : AsyncStorage.removeItem(refusedKey));
-      return state;
-    },
+  const system = {
+    checkPermission: async () => STATES[await look()],
+    requestPermission: async () => STATES[await ask()],
   };
+  return Platform.OS === 'android' ? rememberRefusal(system, AsyncStorage, name) : system;
 }
 
 const CAMERA = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
@@ -91,6 +79,3 @@ export const locationGate: PermissionGate<LocationPermission> = {
   checkPermission: () => anyLocationGate.checkPermission().then(withPrecision),
   requestPermission: () => anyLocationGate.requestPermission().then(withPrecision),
 };
-
-export const allowsLocation = (state: LocationPermission) =>
-  state === 'granted' || state === 'approximate';

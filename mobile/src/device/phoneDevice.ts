@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Geolocation from '@react-native-community/geolocation';
+import { AppState, Linking } from 'react-native';
 import { backgroundTask } from './backgroundTask';
 import { files } from './files';
 import { images } from './images';
-import { links } from './links';
-import { location } from './location';
+import { createLinks } from './links';
+import { createLocation } from './location';
+import { locationService } from './locationService';
+import { createLocationWatch } from './locationWatch';
 import { network } from './network';
-import { notifications } from './notifications';
-import { cameraGate } from './permissions';
+import { notifications, notificationTaps } from './notifications';
+import { cameraGate, locationGate } from './permissions';
 import { PhoneCamera } from './PhoneCamera';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { PhoneMap } from './PhoneMap';
@@ -22,9 +26,13 @@ export const createPhoneDevice = (serverUrl: string): Device => ({
   camera: cameraGate,
   storage: AsyncStorage,
   secrets,
-  location,
+  location: createLocation(
+    createLocationWatch(Geolocation, AppState, locationGate),
+    locationGate,
+    locationService,
+  ),
   notifications,
-  links,
+  links: createLinks(Linking, notificationTaps),
   images,
   files,
   network,

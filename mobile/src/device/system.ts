@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import { getCalendars, getLocales } from 'expo-localization';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { System } from './types';
@@ -17,6 +19,13 @@ export const system: System = {
     await Share.share(
       Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
     );
+  },
+
+  async shareFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
   },
 
   async openUrl(url) {
