@@ -1,0 +1,67 @@
+import type { Photo } from '@askyonder/core';
+import type { Pool } from 'pg';
+import type { Caller } from '../http/route';
+import { Refusal } from '../refusal';
+import type { ItemType } from './postJson';
+import { statement, type Queryable } from './statement';
+import { isPublic } from './visibility';
+
+const OWN_PHOTOS = 'object_key = ANY ($photos::text[]) AND uploader_id = $userId';
+const POSITION = 'array_position($photos::text[], object_key)';
+
+/** Holds when `$userId` may attach all of `$photos`, and locks them until that is done. */
+export const photosAreFree = (condition = 'true') => `cardinality($photos::text[]) = (
+  SELECT count(*) FROM (
+    SELECT FROM photos WHERE ${OWN_PHOTOS} AND owner_id IS NULL AND ${condition}
+    ORDER BY object_key FOR UPDATE) free)`;
+
+/**
+ * A WITH entry that attaches `$photos` to the new item. A statement cannot see its own writes in a
+ * table, so the entry takes the table's name, and the reply's JSON reads from it instead.
+ */
+export const attachPhotos = (item: ItemType) => `photos AS (
+  UPDATE photos SET owner_type = '${item}', owner_id = ${item}.id, position = ${POSITION}
+  FROM ${item} WHERE ${OWN_PHOTOS} RETURNING photos.*)`;
+
+const rearrange = statement<{ position: number | null }>(`
+  UPDATE photos SET owner_type = $type, owner_id = $id, position = ${POSITION}
+  WHERE (owner_id = $id AND owner_type = $type) OR (${OWN_PHOTOS} AND owner_id IS NULL)
+  RETURNING position`);
+
+/** Makes `photos` the item's photos. Call it in a transaction, which a refusal rolls back. */
+export async function replacePhotos(
+  db: Queryable,
+  change: { userId: string; type: ItemType; id: string; photos: string[] },
+) {
+  const shown = (await rearrange.all(db, change)).filter(({ position }) => position !== null);
+  if (shown.length < change.photos.length) {
+    throw new Refusal('photo_unavailable', { field: 'photos' });
+  }
+}
+
+const insertPhoto = statement(`
+  INSERT INTO photos (object_key, uploader_id, width, height, captured_live, created_at)
+  VALUES ($object_key, $userId, $width, $height, $captured_live, $now)`);
+
+const selectServed = statement(`
+  SELECT FROM photos photo WHERE object_key = $key AND CASE
+    WHEN owner_id IS NULL THEN (SELECT NOT deleted FROM users WHERE id = photo.uploader_id)
+    WHEN position IS NULL THEN false
+    WHEN owner_type = 'post' THEN (
+      SELECT ${isPublic('post')} FROM posts post WHERE post.id = photo.owner_id)
+    ELSE (
+      SELECT ${isPublic('answer')} AND ${isPublic('post')}
+      FROM answers answer JOIN posts post ON post.id = answer.post_id
+      WHERE answer.id = photo.owner_id)
+  END`);
+
+const selectFromGallery = statement(`SELECT FROM photos WHERE ${OWN_PHOTOS} AND NOT captured_live`);
+
+export const photoQueries = (pool: Pool) => ({
+  async create(caller: Caller, photo: Photo) {
+    await insertPhoto.run(pool, { ...caller, ...photo });
+  },
+  isServed: async (key: string) => (await selectServed.run(pool, { key })) > 0,
+  anyFromGallery: async (caller: Caller, photos: string[]) =>
+    (await selectFromGallery.run(pool, { ...caller, photos })) > 0,
+});

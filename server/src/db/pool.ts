@@ -1,0 +1,78 @@
+import { SECOND } from '@askyonder/core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { explainConnectionError } from '../setupError';
+import { asOutage, statement } from './statement';
+
+// Every statement here is short, so compiling it or starting workers costs more than it saves.
+const PLANNER = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
+/** An `error` event with no listener ends the process. */
+const reportedElsewhere = () => undefined;
+
+export function createPool(databaseUrl: string, logger: Logger, config: pg.PoolConfig = {}) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'askyonder',
+    options: PLANNER,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    connectionTimeoutMillis: 5 * SECOND,
+    idleTimeoutMillis: 60 * SECOND,
+    statement_timeout: 10 * SECOND,
+    query_timeout: 12 * SECOND,
+    idle_in_transaction_session_timeout: 30 * SECOND,
+    ...config,
+  });
+  pool.on('connect', client =>
+    client.on('error', err => logger.warn({ err }, 'Lost a database connection')),
+  );
+  pool.on('error', reportedElsewhere);
+  return pool;
+}
+
+const begin = statement('BEGIN', { prepare: false });
+const commit = statement('COMMIT', { prepare: false });
+
+export async function inTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: pg.PoolClient) => Promise<Result>,
+) {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw asOutage(error);
+  });
+  let broken = false;
+  try {
+    await begin.run(client);
+    const result = await work(client);
+    await commit.run(client);
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+/** One connection with no statement timeout, for set-up. Failing to connect is a `SetupError`. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  work: (client: pg.Client) => Promise<Result>,
+) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10 * SECOND,
+  });
+  client.on('error', reportedElsewhere);
+  try {
+    await client.connect().catch((error: unknown) => {
+      throw explainConnectionError(error, databaseUrl);
+    });
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}
+
+export const ping = statement('SELECT 1').run;

@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import pg from 'pg';
+import type { JsonText } from '../http/route';
+import { Refusal } from '../refusal';
+
+/** A pool, or one connection inside a transaction. */
+export type Queryable = Pick<pg.Pool, 'query'>;
+type Values = object;
+
+// SQLSTATE classes that mean "not now" rather than "this statement is wrong".
+const TEMPORARY = /^(08|25006|28|3D|40|53|55|57|58)/;
+
+export function asOutage(cause: unknown) {
+  const ourMistake = cause instanceof pg.DatabaseError && !TEMPORARY.test(cause.code ?? '');
+  return ourMistake ? cause : new Refusal('unavailable', { cause });
+}
+
+/**
+ * Declares SQL with named parameters (`$userId`), once, when its module loads. Each connection
+ * prepares it on first use.
+ */
+export function statement<Row extends pg.QueryResultRow>(sql: string, { prepare = true } = {}) {
+  const names = [...new Set(sql.match(/(?<=\$)[a-z]\w*/gi))];
+  const text = sql.replace(/(?<=\$)[a-z]\w*/gi, name => String(names.indexOf(name) + 1));
+  const name = prepare ? createHash('sha1').update(text).digest('base64url') : undefined;
+
+  function execute(db: Queryable, given: Values = {}) {
+    const values = names.map((key): unknown => {
+      if (!(key in given)) throw new Error(`No value for $${key}`);
+      return Reflect.get(given, key);
+    });
+    return db.query<Row>({ name, text, values }).catch((error: unknown) => {
+      throw asOutage(error);
+    });
+  }
+
+  return {
+    all: async (db: Queryable, values?: Values) => (await execute(db, values)).rows,
+    first: async (db: Queryable, values?: Values) => (await execute(db, values)).rows[0],
+    /** For SQL that always gives a row. */
+    async one(db: Queryable, values?: Values) {
+      const [row] = (await execute(db, values)).rows;
+      if (!row) throw new Error('The statement gave no row');
+      return row;
+    },
+    /** Gives the number of rows affected. */
+    run: async (db: Queryable, values?: Values) => (await execute(db, values)).rowCount ?? 0,
+  };
+}
+
+/** A read of one JSON value, which is sent on as PostgreSQL wrote it. Null when there is no row. */
+export function jsonStatement<Value>(select: string, options?: { prepare: boolean }) {
+  const read = statement<{ json: JsonText<Value> | null }>(
+    `SELECT (${select})::text AS json`,
+    options,
+  );
+  return async (db: Queryable, values: Values) => (await read.one(db, values)).json;
+}

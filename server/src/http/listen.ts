@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND } from '@askyonder/core';
+import { errorCode } from '../errorCode';
+import { SetupError } from '../setupError';
+
+const DRAIN_DEADLINE_MS = 15 * SECOND;
+
+export function createHttpServer() {
+  return createServer({
+    headersTimeout: 20 * SECOND,
+    // Long enough for a photo over a weak signal.
+    requestTimeout: 120 * SECOND,
+    // Longer than a proxy's usual 60 s, so that it never reuses a connection being closed.
+    keepAliveTimeout: 65 * SECOND,
+    connectionsCheckingInterval: 5 * SECOND,
+  }).setTimeout(120 * SECOND);
+}
+
+/** Gives the server's address. `setting` names the variable that changes the port. */
+export async function listen(server: Server, setting: string, port: number, host?: string) {
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    const code = errorCode(error);
+    throw new SetupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set ${setting} to another.`
+        : `Cannot listen on ${host ?? ''}:${port} (${code}). Check HOST and ${setting}.`,
+    );
+  }
+  const name = host?.includes(':') ? `[${host}]` : (host ?? 'localhost');
+  return `http://${name}:${(server.address() as AddressInfo).port}`;
+}
+
+/** Takes no more connections, and waits for the requests under way. */
+export async function drain(server: Server) {
+  server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_DEADLINE_MS);
+  await new Promise(resolve => server.close(resolve));
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}

@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mailer';
+import { startServer } from './server';
+import { readSettings } from './settings';
+import { SetupError } from './setupError';
+
+try {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  const mailer = createSmtpMailer(settings);
+  const server = await startServer({ settings, logger, mailer, clock: Date });
+  logger.info({ url: server.url }, 'Listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info('Finishing the requests under way');
+  await server.close();
+  process.exit(0);
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

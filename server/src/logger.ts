@@ -1,0 +1,14 @@
+import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { errorCode } from './errorCode';
+
+/** Only these fields: a database error's others can quote a whole row. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { message: String(error) };
+  const { message, stack, cause } = error;
+  return { code: errorCode(error), message, stack, cause: cause && describeError(cause) };
+}
+
+export const createLogger = (
+  level: LevelWithSilent,
+  destination: DestinationStream = pino.destination({ sync: false }),
+) => pino({ level, serializers: { err: describeError } }, destination);

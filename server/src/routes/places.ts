@@ -1,0 +1,59 @@
+import {
+  foldForSearch,
+  listOf,
+  newPlaceSchema,
+  placePageSchema,
+  placeSchema,
+  placeSearchSchema,
+} from '@askyonder/core';
+import type { Queries } from '../db/queries';
+import { repeatOf } from '../http/repeats';
+import { idParams, route } from '../http/route';
+import { found } from '../refusal';
+import type { Settings } from '../settings';
+
+export interface PlaceRouteParts extends Pick<Queries, 'places'> {
+  settings: Pick<Settings, 'config'>;
+}
+
+export const placeRoutes = [
+  route({
+    method: 'get',
+    path: '/places',
+    summary: 'Search places, nearest first to a point or else to the home city',
+    access: 'signed-in',
+    query: placeSearchSchema,
+    reply: listOf(placeSchema),
+    limit: 'search',
+    async handle({ query: { q = '', lat, lon } }, { places, settings }: PlaceRouteParts) {
+      const words = q.split(/\s+/).map(foldForSearch).filter(Boolean);
+      if (q !== '' && words.length === 0) return { items: [], next_cursor: null };
+      const located = lat !== undefined && lon !== undefined;
+      return places.search(words, located ? { lat, lon } : settings.config.home_city);
+    },
+  }),
+
+  route({
+    method: 'post',
+    path: '/places',
+    summary: 'Add a dropped pin or a drawn area',
+    access: 'signed-in',
+    body: newPlaceSchema,
+    reply: placeSchema,
+    status: 201,
+    limit: 'place',
+    handle: async ({ caller, body }, { places }: PlaceRouteParts) =>
+      (await places.create(caller, body)) ??
+      repeatOf(found(await places.findSent(body.id)), caller),
+  }),
+
+  route({
+    method: 'get',
+    path: '/places/:id',
+    summary: 'Read a place, with its followers, what is known now and its open questions',
+    access: 'signed-in',
+    params: idParams,
+    reply: placePageSchema,
+    handle: ({ caller, params }, { places }: PlaceRouteParts) => places.readPage(caller, params.id),
+  }),
+];

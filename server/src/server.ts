@@ -1,0 +1,100 @@
+import type { Logger } from 'pino';
+import { createTokens } from './auth/tokens';
+import type { Clock } from './clock';
+import { createPool } from './db/pool';
+import { createQueries } from './db/queries';
+import { createApp } from './http/app';
+import { createHttpServer, drain, listen } from './http/listen';
+import { createLimiter } from './limits/limiter';
+import type { Mailer } from './mailer';
+import { serveMetrics } from './metrics';
+import { migrate } from './migrate';
+import { createPhotoFiles, preparePhotoDir } from './photos/files';
+import { createAnnouncer } from './realtime/announcer';
+import { joinCluster } from './realtime/cluster';
+import { createSockets } from './realtime/sockets';
+import { ROUTES } from './routes';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+}
+
+type Stop = () => Promise<unknown>;
+
+async function assemble(options: ServerOptions, onClose: (stop: Stop) => void) {
+  const { settings, mailer, clock, logger } = options;
+  const { databaseUrl } = settings;
+  await preparePhotoDir(settings.photoDir);
+  await migrate(databaseUrl, logger);
+
+  const pool = createPool(databaseUrl, logger, { max: settings.databasePoolSize });
+  onClose(() => pool.end());
+  const parts = {
+    ...createQueries(pool),
+    settings,
+    mailer,
+    clock,
+    logger,
+    tokens: createTokens(settings.jwtSecret, clock),
+    limiter: createLimiter(pool, settings.limits, clock),
+    photoFiles: createPhotoFiles(settings.photoDir),
+  };
+
+  const { io, checkSignInsAgain } = createSockets(parts);
+  const announcer = createAnnouncer(io);
+  const cluster = joinCluster(io, {
+    databaseUrl,
+    logger,
+    onRecovered() {
+      checkSignInsAgain();
+      announcer.resyncEveryone();
+    },
+  });
+  onClose(cluster.leave);
+  await cluster.ready();
+
+  const { metricsPort } = settings;
+  const metrics = metricsPort === undefined ? undefined : await serveMetrics(metricsPort, pool, io);
+  if (metrics) onClose(metrics.close);
+
+  const app = createApp(ROUTES, {
+    ...parts,
+    announcer,
+    wake: () => undefined,
+    observeRequest: metrics?.observeRequest,
+  });
+  const http = createHttpServer().on('request', app);
+  io.attach(http);
+  onClose(async () => {
+    const drained = drain(http);
+    // Closing the transport, unlike a disconnect, makes apps connect again to another server.
+    io.engine.close();
+    await drained;
+  });
+
+  const url = await listen(http, 'PORT', settings.port, settings.host);
+  return { url, metricsUrl: metrics?.url, pool };
+}
+
+/** Applies the migrations and serves. `close` finishes the requests under way, then stops. */
+export async function startServer(options: ServerOptions) {
+  const stops: Stop[] = [];
+  async function stopAll() {
+    for (const stop of stops) await stop();
+  }
+  let closing: Promise<void> | undefined;
+  const close = () => (closing ??= stopAll());
+
+  try {
+    return { ...(await assemble(options, stop => stops.unshift(stop))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;

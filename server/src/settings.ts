@@ -1,0 +1,122 @@
+import { resolve } from 'node:path';
+import { latSchema, lonSchema, numberTextSchema, type Config } from '@askyonder/core';
+import * as z from 'zod';
+import { LIMITS, type Limits } from './limits/table';
+import { SetupError } from './setupError';
+
+const secret = z.string().min(32, 'must be 32 characters or more; try `openssl rand -hex 32`');
+const wholeNumber = (min: number, max = Number.MAX_SAFE_INTEGER) =>
+  numberTextSchema.pipe(z.int('must be a whole number').min(min).max(max));
+const port = wholeNumber(0, 65535);
+const commaSeparated = z.string().transform(text => text.split(',').map(part => part.trim()));
+const webAddress = z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' });
+
+export const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: wholeNumber(2).default(10),
+  JWT_SECRET: secret,
+  PHONE_HASH_SECRET: secret,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }),
+  MAIL_FROM: z.string().includes('@', 'must be an email address'),
+  SMS_GATEWAY_ADDRESS: z
+    .string()
+    .regex(/\{(digits|national)\}.*@./, 'must look like {digits}@sms.example.org'),
+  SMS_SUBJECT: z.string().default(''),
+  SMS_BODY: z.string().default('{message}'),
+  ALLOWED_CALLING_CODES: commaSeparated
+    .pipe(z.array(z.string().regex(/^\+?\d{1,3}$/, 'must look like 598,54')))
+    .optional(),
+  SMS_DAILY_CAP: wholeNumber(1).default(LIMITS.codesOverall.max),
+  SMS_HOURLY_CAP_PER_ADDRESS: wholeNumber(1).default(LIMITS.codesPerAddress.max),
+  MODERATOR_EMAIL: z.email('must be an email address').optional(),
+  PHOTO_DIR: z.string(),
+  PUBLIC_URL: webAddress,
+  CONTACT_URL: z
+    .url({ protocol: /^(https?|mailto)$/, error: 'must start with https:// or mailto:' })
+    .optional(),
+  PRIVACY_URL: webAddress.optional(),
+  MAPBOX_TOKEN: z
+    .string()
+    .regex(/^pk\.\S+$/, 'must be a public token (pk.…), because every phone receives it'),
+  MAP_WORLDVIEW: z
+    .string()
+    .regex(/^[A-Z]{2}$/, 'must be a Mapbox worldview such as US')
+    .default('US'),
+  HOME_CITY: commaSeparated.pipe(
+    z.tuple(
+      [numberTextSchema.pipe(lonSchema), numberTextSchema.pipe(latSchema)],
+      'must be longitude,latitude, such as -56.2005,-34.9065',
+    ),
+  ),
+  HOST: z.string().optional(),
+  PORT: port.default(8080),
+  METRICS_PORT: port.optional(),
+  TRUST_PROXY: wholeNumber(0).default(0),
+  LOG_LEVEL: z.enum(['trace', 'debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+type Environment = Record<string, string | undefined>;
+
+/** Names every missing or wrong variable at once. An empty one counts as not set. */
+export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, env: Environment) {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, set]) => set)));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name}: ${env[name] ? message : 'is not set'}`;
+  });
+  throw new SetupError(['Fix these settings:', ...new Set(problems)].join('\n'));
+}
+
+function appConfig(env: z.output<typeof environmentSchema>): Config {
+  const [lon, lat] = env.HOME_CITY;
+  return {
+    tile_url: `https://api.mapbox.com/v4/mapbox.mapbox-streets-v8/{z}/{x}/{y}.mvt?access_token=${encodeURIComponent(env.MAPBOX_TOKEN)}`,
+    attribution: [
+      { text: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' },
+      { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+      { text: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
+    ],
+    mapbox_logo: true,
+    worldview: env.MAP_WORLDVIEW,
+    home_city: { lat, lon },
+    public_url: env.PUBLIC_URL.replace(/\/+$/, ''),
+    contact_url: env.CONTACT_URL ?? null,
+    privacy_url: env.PRIVACY_URL ?? null,
+  };
+}
+
+export function readSettings(environment: Environment) {
+  const env = parseEnvironment(environmentSchema, environment);
+  if (!/\{(code|message)\}/.test(env.SMS_SUBJECT + env.SMS_BODY)) {
+    throw new SetupError('SMS_BODY or SMS_SUBJECT must contain {message} or {code}.');
+  }
+  const triesPerCode = LIMITS.codeTries.max / LIMITS.codesPerAddress.max;
+  const limits: Limits = {
+    ...LIMITS,
+    codesOverall: { ...LIMITS.codesOverall, max: env.SMS_DAILY_CAP },
+    codesPerAddress: { ...LIMITS.codesPerAddress, max: env.SMS_HOURLY_CAP_PER_ADDRESS },
+    codeTries: { ...LIMITS.codeTries, max: env.SMS_HOURLY_CAP_PER_ADDRESS * triesPerCode },
+  };
+  return {
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
+    jwtSecret: env.JWT_SECRET,
+    phoneHashSecret: env.PHONE_HASH_SECRET,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    sms: { to: env.SMS_GATEWAY_ADDRESS, subject: env.SMS_SUBJECT, text: env.SMS_BODY },
+    allowedCallingCodes: env.ALLOWED_CALLING_CODES?.map(code => code.replace('+', '')),
+    moderatorEmail: env.MODERATOR_EMAIL,
+    photoDir: resolve(env.PHOTO_DIR),
+    host: env.HOST,
+    port: env.PORT,
+    metricsPort: env.METRICS_PORT,
+    trustProxy: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+    limits,
+    config: appConfig(env),
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;
