@@ -1,0 +1,41 @@
+import { isErrorCode, type ErrorCode } from '@askyonder/core';
+
+/** Failures that the app finds for itself, beside those that the server names. */
+const APP_ERROR_CODES = [
+  'offline',
+  'unexpected',
+  'no_fix',
+  'photo_missing',
+  'storage_full',
+] as const;
+
+export type ApiErrorCode = ErrorCode | (typeof APP_ERROR_CODES)[number];
+
+export interface ApiError {
+  code: ApiErrorCode;
+  status?: number;
+  field?: string;
+  retryAfterSeconds?: number;
+}
+
+export const apiError = (code: ApiErrorCode): ApiError => ({ code });
+
+function isApiError(caught: unknown): caught is ApiError {
+  if (typeof caught !== 'object' || caught === null || !('code' in caught)) return false;
+  const code = String(caught.code);
+  return isErrorCode(code) || APP_ERROR_CODES.some(known => known === code);
+}
+
+export const toApiError = (caught: unknown) =>
+  isApiError(caught) ? caught : apiError('unexpected');
+
+/** Being offline is no error while there is something saved to show. */
+export function errorToShow(caught: unknown, hasContent: boolean) {
+  if (!caught) return null;
+  const error = toApiError(caught);
+  return error.code === 'offline' && hasContent ? null : error;
+}
+
+/** Whether the same request may succeed later. */
+export const isTemporary = ({ code, status = 0 }: ApiError) =>
+  code === 'offline' || code === 'signed_out' || status === 429 || status >= 500;

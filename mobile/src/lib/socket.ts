@@ -1,0 +1,111 @@
+import {
+  placeRoom,
+  ROOM_EVENTS,
+  SECOND,
+  type ClientEvents,
+  type PushPayload,
+  type ServerEvents,
+} from '@askyonder/core';
+import difference from 'lodash/difference';
+import noop from 'lodash/noop';
+import throttle from 'lodash/throttle';
+import { io, type Socket } from 'socket.io-client';
+import { selectIsOffline, serverReached } from '../store/connection';
+import { observe } from '../store/observe';
+import type { AppStore } from '../store/types';
+import { api, placeTag, postTag, refetchEverything } from './api';
+import { backoffMs } from './backoff';
+
+const LONGEST_RETRY_MS = 20 * SECOND;
+/** A wide view of a busy city hears events all the time. */
+const MAP_REFETCH_GAP_MS = 1.5 * SECOND;
+const PLACE_ROOM_PREFIX = placeRoom('');
+
+interface SocketListeners {
+  onNotification(payload: PushPayload): void;
+  /** Notifications may have been sent while nobody was listening. */
+  onGap(): void;
+}
+
+/** Keeps a socket in the rooms that screens want, and refetches whatever its events name. */
+export function connectSocket(store: AppStore, serverUrl: string, listeners: SocketListeners) {
+  const { dispatch, getState } = store;
+  const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
+    transports: ['websocket'],
+    forceNew: true,
+    // The library gives up once a server has refused or closed it, so every retry is made below.
+    reconnection: false,
+    auth: send => send({ token: getState().session.token }),
+  });
+  const refetchMap = throttle(
+    () => dispatch(api.util.invalidateTags(['InView'])),
+    MAP_REFETCH_GAP_MS,
+  );
+  let joined: string[] = [];
+  let failures = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  /** A screen fetches before its room is joined, and would miss what happened in between. */
+  function refetchRoom(room: string) {
+    if (room.startsWith(PLACE_ROOM_PREFIX)) {
+      dispatch(api.util.invalidateTags([placeTag(room.slice(PLACE_ROOM_PREFIX.length))]));
+    } else {
+      refetchMap();
+    }
+  }
+
+  function syncRooms() {
+    if (!socket.connected) return;
+    const wanted = [...new Set(Object.values(getState().rooms).flat())];
+    for (const room of difference(joined, wanted)) socket.emit('leave', room, noop);
+    for (const room of difference(wanted, joined)) {
+      socket.emit('join', room, ({ ok }) => {
+        if (ok) refetchRoom(room);
+        else joined = difference(joined, [room]);
+      });
+    }
+    joined = wanted;
+  }
+
+  function resync() {
+    dispatch(refetchEverything());
+    listeners.onGap();
+  }
+
+  function retryLater() {
+    // Only HTTP can tell a lost server or an ended sign-in from a network that bars WebSockets.
+    if (!selectIsOffline(getState())) dispatch(api.util.invalidateTags(['Me']));
+    clearTimeout(retry);
+    retry = setTimeout(() => socket.connect(), backoffMs(failures++, LONGEST_RETRY_MS));
+  }
+
+  socket.on('connect', () => {
+    failures = 0;
+    joined = [];
+    syncRooms();
+    dispatch(serverReached());
+    resync();
+  });
+  socket.on('connect_error', retryLater);
+  socket.on('disconnect', retryLater);
+  socket.on('resync', resync);
+  socket.on('notification', payload => {
+    const post = payload.post_id ? postTag(payload.post_id) : null;
+    dispatch(api.util.invalidateTags(['Notifications', 'Feed', 'Me', post]));
+    listeners.onNotification(payload);
+  });
+  for (const event of ROOM_EVENTS) {
+    socket.on(event, ({ post_id, place_id }) => {
+      dispatch(api.util.invalidateTags([postTag(post_id), placeTag(place_id)]));
+      if (event === 'post:new' || event === 'post:changed') refetchMap();
+    });
+  }
+
+  const stopSyncing = observe(store, state => state.rooms, syncRooms);
+  return () => {
+    stopSyncing();
+    clearTimeout(retry);
+    refetchMap.cancel();
+    socket.off().disconnect();
+  };
+}

@@ -1,0 +1,22 @@
+import { authorSchema, listOf, type Author, type Page } from '@askyonder/core';
+import { api, CONTENT_TAGS, toggleRequest } from './api';
+import { byCursor, usePagedList, type Cursor } from './pagedList';
+
+export const usersApi = api.injectEndpoints({
+  endpoints: build => ({
+    blockedUsers: build.infiniteQuery<Page<Author>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam }) => ({ path: '/me/blocks', params: { cursor: pageParam } }),
+      responseSchema: listOf(authorSchema),
+      providesTags: ['Blocks'],
+    }),
+    setBlocked: build.mutation<null, { userId: string; blocked: boolean }>({
+      query: ({ userId, blocked }) => toggleRequest(`/users/${userId}/block`, blocked),
+      invalidatesTags: [...CONTENT_TAGS, 'Blocks'],
+    }),
+  }),
+});
+
+export const { useSetBlockedMutation } = usersApi;
+
+export const useBlockedUsers = () => usePagedList(usersApi.useBlockedUsersInfiniteQuery());

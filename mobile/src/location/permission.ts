@@ -1,0 +1,14 @@
+import type { LocationPermission } from '../device/types';
+import { phoneChanged } from '../store/phoneState';
+import type { AppThunk, RootState } from '../store/types';
+
+export const selectMayLocate = ({ phone }: RootState) =>
+  phone.locationPermission === 'granted' || phone.locationPermission === 'approximate';
+
+export const requestLocationPermission =
+  (): AppThunk<Promise<LocationPermission>> =>
+  async (dispatch, _getState, { device }) => {
+    const locationPermission = await device.location.requestPermission();
+    dispatch(phoneChanged({ locationPermission }));
+    return locationPermission;
+  };

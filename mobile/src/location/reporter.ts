@@ -1,0 +1,75 @@
+import { SECOND } from '@askyonder/core';
+import type { LocationReading } from '../device/types';
+import { toApiError } from '../lib/apiError';
+import { meApi } from '../lib/me';
+import { mutate } from '../lib/mutate';
+import { selectIsOffline } from '../store/connection';
+import { observe, runWhile } from '../store/observe';
+import type { RootState, Service } from '../store/types';
+import { isStale, locate, toFix } from './fix';
+import { selectMayLocate } from './permission';
+import { createReportPolicy, HEARTBEAT_MS } from './reportPolicy';
+
+const RETRY_AFTER_SECONDS = 60;
+
+/** The server needs a position for these two kinds of notification, and for nothing else. */
+export function selectReportsPosition(state: RootState) {
+  const prefs = state.cache.notificationPrefs;
+  return selectMayLocate(state) && prefs !== null && (prefs.arrival || prefs.nearby_events);
+}
+
+const reporter: Service = store => {
+  const { dispatch, getState } = store;
+  const policy = createReportPolicy();
+  let state: 'idle' | 'busy' | 'stopped' = 'idle';
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  /** A watch may say nothing while the phone lies still, so this takes a reading of its own. */
+  function reportIn(delayMs: number) {
+    if (state !== 'stopped') timer = setTimeout(() => report(dispatch(locate())), delayMs);
+  }
+
+  async function report(reading: LocationReading | Promise<LocationReading>) {
+    const isStopped = () => state === 'stopped';
+    state = 'busy';
+    clearTimeout(timer);
+    try {
+      const fix = toFix(await reading);
+      if (isStopped()) return;
+      const { regions } = await dispatch(mutate(meApi.endpoints.reportPosition, fix));
+      if (isStopped()) return;
+      policy.reported(fix, regions, Date.now());
+      state = 'idle';
+      reportIn(HEARTBEAT_MS);
+      consider(getState().phone.position);
+    } catch (caught) {
+      const { code, retryAfterSeconds = RETRY_AFTER_SECONDS } = toApiError(caught);
+      // A server that failed is left alone until the retry. A missing fix may come at any moment.
+      if (code === 'no_fix' && !isStopped()) state = 'idle';
+      reportIn(retryAfterSeconds * SECOND);
+    }
+  }
+
+  function consider(reading: LocationReading | null) {
+    if (!reading || isStale(reading)) return;
+    const fix = toFix(reading);
+    policy.see(fix);
+    if (state === 'idle' && policy.isWorthReporting(fix, Date.now())) void report(reading);
+  }
+
+  reportIn(RETRY_AFTER_SECONDS * SECOND);
+  const stopObserving = observe(store, ({ phone }) => phone.position, consider);
+  return () => {
+    state = 'stopped';
+    clearTimeout(timer);
+    stopObserving();
+  };
+};
+
+export const reportPosition = runWhile(
+  state =>
+    selectReportsPosition(state) &&
+    !selectIsOffline(state) &&
+    (state.phone.isForeground || state.preferences.backgroundLocation),
+  reporter,
+);

@@ -1,0 +1,52 @@
+import { notificationLink, type PushPayload } from '@askyonder/core';
+import noop from 'lodash/noop';
+import sortBy from 'lodash/sortBy';
+import type { Device } from '../device/types';
+import { ledgerOf } from '../offline/documents';
+import { readDocument, writeDocument } from '../offline/storage';
+import { readStoredToken } from '../store/token';
+
+const IDS_KEPT = 200;
+
+// The socket, a catch-up and the background task can all bring the same notification at once, and
+// the last of these has no store to share, so they take turns by device.
+const turns = new WeakMap<Device, Promise<void>>();
+
+function inTurn(device: Device, work: () => Promise<void>) {
+  const turn = (turns.get(device) ?? Promise.resolve()).then(work);
+  turns.set(device, turn.catch(noop));
+  return turn;
+}
+
+/** Shows a notification, unless this phone already has or it is older than the sign-in. */
+export const showOnce = (device: Device, userId: string, payload: PushPayload) =>
+  inTurn(device, async () => {
+    const signIn = await readStoredToken(device);
+    if (payload.silent || signIn?.userId !== userId) return;
+
+    const ledger = await readDocument(device.storage, ledgerOf(userId));
+    const { since, shown } = ledger ?? { since: signIn.issuedAt, shown: [] };
+    const { id, kind, title, body } = payload;
+    const createdAt = Date.parse(payload.created_at);
+    if (createdAt < since || shown.some(earlier => earlier.id === id)) return;
+
+    await device.notifications.show({ id, kind, title, body, link: notificationLink(payload) });
+    const all = sortBy([...shown, { id, createdAt }], 'createdAt');
+    const forgotten = all.length > IDS_KEPT ? all.shift() : undefined;
+    await writeDocument(device.storage, ledgerOf(userId), {
+      since: forgotten ? forgotten.createdAt + 1 : since,
+      shown: all,
+    });
+  });
+
+/** Fixes where history ends, before a renewed token can move its issue time on. */
+export const openLedger = (device: Device, signIn: { userId: string; issuedAt: number }) =>
+  inTurn(device, () =>
+    writeDocument(device.storage, ledgerOf(signIn.userId), { since: signIn.issuedAt, shown: [] }),
+  );
+
+export const forgetShown = (device: Device, userId: string) =>
+  inTurn(device, async () => {
+    await device.notifications.clearAll();
+    await writeDocument(device.storage, ledgerOf(userId), null);
+  });

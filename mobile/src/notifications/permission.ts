@@ -1,0 +1,26 @@
+import type { Permission } from '../device/types';
+import { useAppSelector } from '../store/hooks';
+import { phoneChanged } from '../store/phoneState';
+import { preferencesChanged } from '../store/preferences';
+import type { AppThunk } from '../store/types';
+
+/** Null until it has been checked. */
+export const useNotificationPermission = () =>
+  useAppSelector(state => state.phone.notificationPermission);
+
+export const requestNotificationPermission =
+  (): AppThunk<Promise<Permission>> =>
+  async (dispatch, _getState, { device }) => {
+    dispatch(preferencesChanged({ askedForNotifications: true }));
+    const notificationPermission = await device.notifications.requestPermission();
+    dispatch(phoneChanged({ notificationPermission }));
+    return notificationPermission;
+  };
+
+/** For the moment when notifications first matter, such as a first question or follow. */
+export const askForNotificationsOnce = (): AppThunk => async (dispatch, getState) => {
+  const { phone, preferences } = getState();
+  if (phone.notificationPermission === 'undecided' && !preferences.askedForNotifications) {
+    await dispatch(requestNotificationPermission());
+  }
+};

@@ -1,0 +1,44 @@
+import noop from 'lodash/noop';
+import { mutate } from '../lib/mutate';
+import { notificationsApi } from '../lib/notifications';
+import { connectSocket } from '../lib/socket';
+import { observe, runWhile, together } from '../store/observe';
+import { selectIsInUse } from '../store/phoneState';
+import { preferencesChanged } from '../store/preferences';
+import { selectUserId } from '../store/session';
+import type { Service } from '../store/types';
+import { catchUpInBackground } from './catchUp';
+import { showOnce } from './ledger';
+
+const { notifications, registerPushToken } = notificationsApi.endpoints;
+
+/** One that fails to show stays out of the ledger, so the next catch-up tries it again. */
+const listen: Service = (store, { device }) =>
+  connectSocket(store, device.serverUrl, {
+    onGap: () => void catchUpInBackground(device).catch(noop),
+    onNotification(payload) {
+      const userId = selectUserId(store.getState());
+      if (userId) showOnce(device, userId, payload).catch(noop);
+    },
+  });
+
+/** With no push vendor to issue a token, the app makes one up for each sign-in. */
+const register: Service = (store, { device }) => {
+  const token = store.getState().preferences.pushToken ?? device.system.newId();
+  store.dispatch(preferencesChanged({ pushToken: token }));
+  device.backgroundTask.schedule().catch(noop);
+
+  let isRegistered = false;
+  return observe(store, selectIsInUse, isInUse => {
+    if (!isInUse || isRegistered) return;
+    store.dispatch(mutate(registerPushToken, { token })).then(() => (isRegistered = true), noop);
+  });
+};
+
+const followUnreadCount: Service = ({ dispatch }) => dispatch(notifications.initiate()).unsubscribe;
+
+export const receiveNotifications = together(
+  register,
+  followUnreadCount,
+  runWhile(state => state.connection.hasNetwork, listen),
+);

@@ -1,0 +1,36 @@
+import { configSchema, meSchema } from '@askyonder/core';
+import * as z from 'zod';
+import { preferencesSchema } from '../store/preferences';
+import { cacheSchema } from './cacheTypes';
+import { outboxSchema } from './queueTypes';
+import type { Document } from './storage';
+
+const ofPhone = <Data>(name: string, version: number, schema: z.ZodType<Data>): Document<Data> => ({
+  key: `askyonder:${name}`,
+  version,
+  schema,
+});
+
+const ofAccount =
+  <Data>(name: string, version: number, schema: z.ZodType<Data>) =>
+  (userId: string) =>
+    ofPhone(`${name}:${userId}`, version, schema);
+
+export const PREFERENCES = ofPhone('preferences', 1, preferencesSchema);
+export const CONFIG = ofPhone('config', 1, configSchema);
+
+export const profileOf = ofAccount('profile', 1, meSchema);
+export const cacheOf = ofAccount('cache', 1, cacheSchema);
+
+/** Cannot be fetched again: change its schema only in ways that still read what phones hold. */
+export const outboxOf = ofAccount('outbox', 1, outboxSchema);
+
+export const ledgerOf = ofAccount(
+  'shown',
+  1,
+  z.object({
+    /** Anything older is history, and is never shown. */
+    since: z.number(),
+    shown: z.array(z.object({ id: z.string(), createdAt: z.number() })),
+  }),
+);

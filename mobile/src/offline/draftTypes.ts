@@ -1,0 +1,89 @@
+import {
+  answerSchema,
+  photoSchema,
+  placeSchema,
+  postSchema,
+  type Answer,
+  type Photo,
+  type Post,
+  type PostKind,
+} from '@askyonder/core';
+import * as z from 'zod';
+
+// These schemas read drafts back from storage, so they check shapes and never rules: a draft may
+// be unfinished or wrong in any way.
+
+const draftPhotoSchema = photoSchema.extend({
+  /** A photo is either a file on the phone, or already part of the item being edited. */
+  file: z.string().nullable(),
+  object_key: z.string().nullable(),
+  width: z.number(),
+  height: z.number(),
+});
+export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
+
+export const draftPostSchema = postSchema
+  .pick({ kind: true, body: true, psa_category: true, quick_question: true, live_only: true })
+  .extend({
+    id: z.string(),
+    place: placeSchema.nullable().catch(null),
+    /** A dropped pin or a drawn area, which the server has yet to hear of. */
+    placeIsNew: z.boolean(),
+    title: z.string(),
+    starts_at: z.string().nullable(),
+    ends_at: z.string().nullable(),
+    photos: z.array(draftPhotoSchema),
+  });
+export type DraftPost = z.infer<typeof draftPostSchema>;
+
+export const draftAnswerSchema = answerSchema
+  .pick({ body: true, quick_answer: true })
+  .extend({ id: z.string(), post_id: z.string(), photos: z.array(draftPhotoSchema) });
+export type DraftAnswer = z.infer<typeof draftAnswerSchema>;
+
+export const photoId = (photo: DraftPhoto) => photo.file ?? photo.object_key ?? '';
+
+export const filesOf = (draft: { photos: DraftPhoto[] }) =>
+  draft.photos.flatMap(photo => photo.file ?? []);
+
+export const emptyPostDraft = (id: string, kind: PostKind): DraftPost => ({
+  id,
+  kind,
+  place: null,
+  placeIsNew: false,
+  body: '',
+  title: '',
+  psa_category: null,
+  quick_question: null,
+  live_only: false,
+  starts_at: null,
+  ends_at: null,
+  photos: [],
+});
+
+export const emptyAnswerDraft = (id: string, postId: string): DraftAnswer => ({
+  id,
+  post_id: postId,
+  body: '',
+  quick_answer: null,
+  photos: [],
+});
+
+const attached = (photo: Photo): DraftPhoto => ({ ...photo, file: null });
+
+export const draftOfPost = (post: Post): DraftPost =>
+  draftPostSchema.parse({
+    ...post,
+    placeIsNew: false,
+    title: post.title ?? '',
+    photos: post.photos.map(attached),
+  });
+
+export const draftOfAnswer = (answer: Answer): DraftAnswer =>
+  draftAnswerSchema.parse({ ...answer, photos: answer.photos.map(attached) });
+
+/** The body of `POST /posts`, unchecked. `newPostSchema` keeps the fields of the draft's kind. */
+export function postRequest(draft: DraftPost, photoKeys: string[] = []) {
+  const { place, placeIsNew, ...fields } = draft;
+  return { ...fields, place_id: place?.id, photos: photoKeys };
+}

@@ -1,0 +1,63 @@
+import { hasEnded, type BoundingBox, type Post } from '@askyonder/core';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useNow } from '../hooks/useNow';
+import { mapApi } from '../lib/map';
+import { meApi, type Feed } from '../lib/me';
+import { usePagedList, type PagedList } from '../lib/pagedList';
+import { useIsOffline } from '../store/connection';
+import { useAppSelector } from '../store/hooks';
+import {
+  newestFirst,
+  postsInView,
+  postsMatching,
+  selectPublicPosts,
+  selectQueuedPosts,
+} from './localPosts';
+import { useMapSearch } from './useMapSearch';
+
+/** The map's results as a list, newest first, led by the user's unsent posts. */
+export function useMapPosts(bbox?: BoundingBox): PagedList<Post> {
+  const now = useNow();
+  const { search, skip } = useMapSearch(bbox);
+  const posts = useAppSelector(selectPublicPosts);
+  const queued = useAppSelector(selectQueuedPosts);
+  const saved = useMemo(() => newestFirst(postsMatching(posts, search, now)), [posts, search, now]);
+  const list = usePagedList(mapApi.useMapPostsInfiniteQuery(search, { skip }), saved);
+  const sent = useIsOffline() ? saved : list.items;
+  const items = useMemo(
+    () => unionBy(newestFirst(postsInView(queued, search)), sent, 'id'),
+    [queued, search, sent],
+  );
+  return { ...list, items };
+}
+
+/** Ongoing and upcoming events in the map's view, by start, whatever its filters say. */
+export function useEvents(): PagedList<Post> {
+  const now = useNow();
+  const { search, skip } = useMapSearch();
+  const posts = useAppSelector(selectPublicPosts);
+  const saved = useMemo(
+    () =>
+      sortBy(postsInView(posts, { ...search, kind: 'event' }), event =>
+        Date.parse(event.starts_at ?? event.created_at),
+      ),
+    [posts, search],
+  );
+  const list = usePagedList(mapApi.useEventsInfiniteQuery(search.bbox, { skip }), saved);
+  const items = useMemo(() => list.items.filter(event => !hasEnded(event, now)), [list.items, now]);
+  return { ...list, items };
+}
+
+function useFeed(feed: Feed) {
+  const saved = useAppSelector(
+    ({ cache }) => cache.lists[feed].flatMap(id => cache.posts[id]?.post ?? []),
+    shallowEqual,
+  );
+  return usePagedList(meApi.useFeedInfiniteQuery(feed), saved);
+}
+
+export const useActivity = () => useFeed('activity');
+export const useMyPosts = () => useFeed('posts');

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { toApiError, type ApiError } from '../lib/apiError';
+import { draftAnswerSchema, draftPostSchema } from './draftTypes';
+
+const postSchema = z.object({ type: z.literal('post'), draft: draftPostSchema });
+const answerSchema = z.object({ type: z.literal('answer'), draft: draftAnswerSchema });
+
+const writingSchema = z.discriminatedUnion('type', [postSchema, answerSchema]);
+/** A draft, with what it is a draft of. */
+export type Writing = z.infer<typeof writingSchema>;
+
+const queueFields = {
+  /** An `edited` item was changed after Post was pressed, and waits for it to be pressed again. */
+  state: z
+    .enum(['waiting', 'sending', 'refused', 'needs_confirmation', 'edited'])
+    // An app that stopped in the middle of a send starts it again.
+    .overwrite(state => (state === 'sending' ? 'waiting' : state)),
+  error: z.looseObject({}).transform(toApiError).nullable(),
+  queuedAt: z.number(),
+};
+
+const queuedItemSchema = z.discriminatedUnion('type', [
+  postSchema.extend(queueFields),
+  answerSchema.extend(queueFields),
+]);
+export type QueuedItem = z.infer<typeof queuedItemSchema>;
+export type QueuedPost = Extract<QueuedItem, { type: 'post' }>;
+export type QueuedAnswer = Extract<QueuedItem, { type: 'answer' }>;
+
+/** Something to delete from the server, should it be there. Only an answer has a `post_id`. */
+const retractionSchema = z.object({ id: z.string(), post_id: z.string().nullable() });
+export type Retraction = z.infer<typeof retractionSchema>;
+
+/** One document, so that a draft becomes a queued item in a single write. */
+export const outboxSchema = z.object({
+  /** By a post's kind, or by the id of the post being answered. */
+  drafts: z.record(z.string(), writingSchema),
+  /** Oldest first. */
+  queue: z.array(queuedItemSchema),
+  /** For each draft that the server may already hold, the id that it was sent under. */
+  offered: z.record(z.string(), z.string()),
+  retractions: z.array(retractionSchema),
+  /** Every photo file of this account, with its object key once it is uploaded. */
+  files: z.record(z.string(), z.string().nullable()),
+});
+export type Outbox = z.infer<typeof outboxSchema>;
+
+export type SendOutcome =
+  { status: 'sent'; id: string } | { status: 'waiting' } | { status: 'refused'; error: ApiError };

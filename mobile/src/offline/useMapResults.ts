@@ -1,0 +1,83 @@
+import { MINUTE, type Cluster, type MapReply, type Pin, type Post } from '@askyonder/core';
+import isEqual from 'lodash/isEqual';
+import unionBy from 'lodash/unionBy';
+import { useEffect, useMemo } from 'react';
+import { useNow } from '../hooks/useNow';
+import { errorToShow } from '../lib/apiError';
+import { mapApi, type MapSearch } from '../lib/map';
+import { useIsOffline } from '../store/connection';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectIsInUse } from '../store/phoneState';
+import {
+  pinOf,
+  postsInView,
+  postsMatching,
+  selectPublicPosts,
+  selectQueuedPosts,
+} from './localPosts';
+import { saveBehindPins } from './saveBehindPins';
+import { useMapSearch } from './useMapSearch';
+
+/** No event says that a post has ended or left the time filter. */
+const AGEING_REFETCH_MS = 2 * MINUTE;
+const NO_CLUSTERS: Cluster[] = [];
+
+export interface MapPin extends Pin {
+  /** Still in the send queue. */
+  waiting?: boolean;
+}
+
+/** What to draw with no reply for this view: saved posts, and what the last view showed. */
+function provisionalReply(
+  saved: Post[],
+  last: MapReply | undefined,
+  search: MapSearch,
+  now: number,
+): MapReply {
+  const clusters = last?.clusters ?? NO_CLUSTERS;
+  const kept = last?.pins.filter(pin => !search.kind || pin.kind === search.kind);
+  // A cluster already counts the saved posts beneath it.
+  const added = clusters.length > 0 ? [] : postsMatching(saved, search, now);
+  const pins = unionBy(
+    kept,
+    added.map(post => pinOf(post, now)),
+    'id',
+  );
+  return { pins, clusters, truncated: false };
+}
+
+export function useMapResults() {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const isOffline = useIsOffline();
+  const { search, zoom, skip } = useMapSearch();
+  const { data, currentData, error, isFetching, fulfilledTimeStamp } = mapApi.useMapQuery(
+    { ...search, zoom },
+    { skip, pollingInterval: useAppSelector(selectIsInUse) ? AGEING_REFETCH_MS : 0 },
+  );
+  const isServed = !isOffline && !error;
+  const reply = isServed ? currentData : undefined;
+  const last = isServed ? data : undefined;
+
+  useEffect(() => {
+    if (reply) dispatch(saveBehindPins(search, reply));
+  }, [dispatch, search, reply, fulfilledTimeStamp]);
+
+  const saved = useAppSelector(state => (reply ? null : selectPublicPosts(state)));
+  const shown = useMemo(
+    () => reply ?? provisionalReply(saved ?? [], last, search, now),
+    [reply, saved, last, search, now],
+  );
+  const waiting = useAppSelector(
+    state =>
+      postsInView(selectQueuedPosts(state), search).map((post): MapPin => ({
+        ...pinOf(post, now),
+        dimmed: false,
+        waiting: true,
+      })),
+    isEqual,
+  );
+  const pins = useMemo(() => unionBy<MapPin>(waiting, shown.pins, 'id'), [waiting, shown.pins]);
+
+  return { ...shown, pins, isLoading: isFetching && !reply, error: errorToShow(error, true) };
+}

@@ -1,0 +1,31 @@
+import { placeRoom, type PostDetail } from '@askyonder/core';
+import { useMemo } from 'react';
+import { errorToShow, toApiError } from '../lib/apiError';
+import { postsApi } from '../lib/posts';
+import { useRooms } from '../lib/rooms';
+import { useRefresh } from '../lib/useRefresh';
+import { useAppSelector } from '../store/hooks';
+
+const UNREAD_THREAD = { answers: [], following: false, me_too: false, me_too_count: 0 };
+
+/** A post with its answers, kept live. It starts from what is saved, which may lack the answers. */
+export function usePostDetail(id: string) {
+  const query = postsApi.usePostQuery(id);
+  const { currentData, error, isFetching } = query;
+  const saved = useAppSelector(state => (currentData ? undefined : state.cache.posts[id]));
+  const known: PostDetail | undefined = useMemo(
+    () => currentData ?? (saved && { ...saved.post, ...(saved.thread ?? UNREAD_THREAD) }),
+    [currentData, saved],
+  );
+  useRooms(known ? [placeRoom(known.place_id)] : []);
+
+  const isGone = toApiError(error).code === 'not_found';
+  return {
+    ...useRefresh(query),
+    post: isGone ? null : (known ?? null),
+    hasAnswers: Boolean(currentData ?? saved?.thread),
+    isGone,
+    isLoading: isFetching && !known && !isGone,
+    error: isGone ? null : errorToShow(error, known !== undefined),
+  };
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import type { Device, Unsubscribe } from '../device/types';
+import { DeviceContext } from './hooks';
+import { openStore } from './openStore';
+import type { AppStore } from './types';
+
+/** Renders nothing until what is saved has been read, so that no screen starts out empty. */
+export function StoreProvider({ device, children }: { device: Device; children: ReactNode }) {
+  const [store, setStore] = useState<AppStore | null>(null);
+
+  useEffect(() => {
+    let isMounted = true;
+    let stop: Unsubscribe | undefined;
+    void openStore(device).then(opened => {
+      if (!isMounted) return;
+      stop = opened.start();
+      setStore(opened.store);
+    });
+    return () => {
+      isMounted = false;
+      stop?.();
+    };
+  }, [device]);
+
+  return (
+    store && (
+      <DeviceContext value={device}>
+        <Provider store={store}>{children}</Provider>
+      </DeviceContext>
+    )
+  );
+}

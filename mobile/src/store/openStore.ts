@@ -1,0 +1,50 @@
+import type { Device } from '../device/types';
+import { configApi } from '../lib/config';
+import { runInBackground } from '../location/background';
+import { reportPosition } from '../location/reporter';
+import { watchPosition } from '../location/watch';
+import { receiveNotifications } from '../notifications/receive';
+import { CONFIG, PREFERENCES } from '../offline/documents';
+import { keepSaved } from '../offline/persistence';
+import { sendQueue } from '../offline/sender';
+import { createSaver, readDocument } from '../offline/storage';
+import { restoreSignIn } from './account';
+import { maintainAccount } from './accountUpkeep';
+import { monitorConnection } from './connectionMonitor';
+import { createStore } from './createStore';
+import { runWhile, together } from './observe';
+import { monitorPhone, readSystemSettings } from './phoneMonitor';
+import { selectUserId } from './session';
+import type { Service } from './types';
+
+const followConfig: Service = ({ dispatch }) =>
+  dispatch(configApi.endpoints.config.initiate()).unsubscribe;
+
+const services = together(
+  keepSaved,
+  monitorPhone,
+  monitorConnection,
+  maintainAccount,
+  // A change of account empties the query cache, subscriptions included.
+  runWhile(state => selectUserId(state) ?? 'nobody', followConfig),
+  runWhile(
+    selectUserId,
+    sendQueue,
+    receiveNotifications,
+    watchPosition,
+    reportPosition,
+    runInBackground,
+  ),
+);
+
+/** A store holding what this phone has saved. Nothing runs until `start`, which returns a stop. */
+export async function openStore(device: Device) {
+  const [preferences, config] = await Promise.all([
+    readDocument(device.storage, PREFERENCES),
+    readDocument(device.storage, CONFIG),
+  ]);
+  const extra = { device, save: createSaver(device.storage) };
+  const store = createStore(extra, { preferences: preferences ?? undefined, config });
+  await Promise.all([store.dispatch(readSystemSettings()), store.dispatch(restoreSignIn())]);
+  return { store, start: () => services(store, extra) };
+}
