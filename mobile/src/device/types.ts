@@ -119,6 +119,8 @@ export interface System {
   /** A short haptic that confirms an action. */
   buzz(): void;
   share(content: { title: string; url: string }): Promise<void>;
+  /** Offers a text file to the share sheet, from where it can be saved. */
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
 }

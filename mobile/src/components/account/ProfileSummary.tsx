@@ -1,0 +1,105 @@
+import { progressToNextLevel, type Me } from '@askyonder/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/routes';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACE } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Bell, ChevronRight, Heart, Pencil, Sparkles, Trophy } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { Panel } from '../common/Panel';
+import { PillButton } from '../common/PillButton';
+import { ProgressBar } from '../common/ProgressBar';
+import { Sheet } from '../common/Sheet';
+import { Tile } from '../common/Tile';
+import { Avatar } from './Avatar';
+import { useNameForm } from './useNameForm';
+
+function RenameSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const { field, save } = useNameForm({}, onClose);
+  return (
+    <Sheet title={t('profile.rename')} onClose={onClose}>
+      {field}
+      <PillButton
+        label={t('common.save')}
+        busy={save.busy}
+        onPress={save.run}
+        testID="name-save-button"
+      />
+    </Sheet>
+  );
+}
+
+export function ProfileSummary({ me }: { me: Me }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const [renaming, setRenaming] = useState(false);
+  const progress = progressToNextLevel(me.reputation_points);
+  const outlook = progress
+    ? t('profile.toNextLevel', { count: progress.pointsLeft, level: t(`level.${progress.next}`) })
+    : t('profile.topLevel');
+  return (
+    <>
+      <View style={[layout.row, layout.sections]}>
+        <Avatar name={me.display_name} size={56} />
+        <AppText variant="headline" style={layout.fill} testID="profile-name-text">
+          {me.display_name}
+        </AppText>
+        <IconButton
+          icon={Pencil}
+          color="link"
+          label={t('profile.rename')}
+          onPress={() => setRenaming(true)}
+          style={styles.rename}
+          testID="profile-rename-button"
+        />
+      </View>
+      <Tile tinted style={styles.level} testID="profile-level-card">
+        <View style={layout.row}>
+          <Icon shape={Trophy} color="link" />
+          <AppText variant="section" style={layout.fill}>
+            {t(`level.${me.level}`)}
+          </AppText>
+        </View>
+        <ProgressBar label={outlook} fraction={progress?.fraction ?? 1} />
+        <View>
+          <AppText variant="label">{outlook}</AppText>
+          <AppText variant="meta">{t('profile.howToEarn')}</AppText>
+        </View>
+      </Tile>
+      <Panel>
+        <ListRow
+          icon={Sparkles}
+          label={t('profile.points')}
+          value={format.number(me.reputation_points)}
+          testID="profile-points-row"
+        />
+        <ListRow
+          icon={Heart}
+          label={t('profile.tips')}
+          value={format.number(me.tip_balance)}
+          testID="profile-tips-row"
+        />
+        <ListRow
+          icon={Bell}
+          label={t('alerts.followed')}
+          endIcon={ChevronRight}
+          onPress={() => navigation.navigate('FollowedPlaces')}
+          testID="profile-follows-button"
+        />
+      </Panel>
+      {renaming && <RenameSheet onClose={() => setRenaming(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rename: { marginEnd: -SPACE.s },
+  level: { padding: SPACE.m, borderRadius: RADIUS.floating },
+});

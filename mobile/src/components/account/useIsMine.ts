@@ -1,0 +1,7 @@
+import type { Author } from '@askyonder/core';
+import { useMe } from '../../store/session';
+
+export function useIsMine({ author }: { author: Author | null }) {
+  const me = useMe();
+  return author !== null && author.id === me?.id;
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { useActivity } from '../../offline/lists';
+import { useQueue } from '../../offline/queue';
+import { layout } from '../../styles/layout';
+import { MessageCircle } from '../common/icons';
+import { PagedListView } from '../common/PagedListView';
+import { PostRow } from '../posts/PostRow';
+import { QueuedRow } from '../queue/QueuedRow';
+
+export function ActivityPosts() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const queue = useQueue();
+  return (
+    <PagedListView
+      testID="activity-posts-list"
+      list={useActivity()}
+      header={
+        queue.length > 0 && (
+          <View style={layout.stack}>
+            {queue.map(item => (
+              <QueuedRow key={item.draft.id} item={item} />
+            ))}
+          </View>
+        )
+      }
+      renderItem={post => <PostRow post={post} />}
+      empty={
+        queue.length > 0
+          ? null
+          : {
+              icon: MessageCircle,
+              title: t('activity.noPosts'),
+              message: t('activity.noPostsHint'),
+              action: {
+                label: t('composer.new.question'),
+                onPress: () => navigation.navigate('Compose', { kind: 'question' }),
+              },
+            }
+      }
+    />
+  );
+}

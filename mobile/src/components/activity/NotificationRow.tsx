@@ -1,0 +1,82 @@
+import { wordNotification, type Notification, type NotificationKind } from '@askyonder/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/routes';
+import { layout } from '../../styles/layout';
+import { RADIUS, SPACE, themedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import {
+  Bell,
+  CalendarDays,
+  Heart,
+  MessageCircle,
+  Navigation,
+  Trophy,
+  type IconShape,
+} from '../common/icons';
+import { IconTile } from '../common/IconTile';
+import { MetaLine } from '../common/MetaLine';
+import { Tappable } from '../common/Tappable';
+
+const ICONS: Record<NotificationKind, IconShape> = {
+  followed: Bell,
+  nearby_event: CalendarDays,
+  arrival: Navigation,
+  answer: MessageCircle,
+  tip: Heart,
+  level: Trophy,
+};
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  isNew,
+}: {
+  notification: Notification;
+  isNew: boolean;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { title, body } = wordNotification(notification, t);
+  const postId = notification.post_id;
+  return (
+    <Tappable
+      testID="notification-row"
+      onPress={() =>
+        postId
+          ? navigation.push('PostDetail', { postId })
+          : navigation.navigate('Tabs', { screen: 'Profile' })
+      }
+      style={[styles.row, isNew && styles.isNew]}
+    >
+      <IconTile
+        icon={ICONS[notification.kind]}
+        color={isNew ? 'onPrimary' : 'link'}
+        fill={isNew ? 'primary' : 'tint'}
+      />
+      <View style={layout.fill}>
+        <AppText variant="strong" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={2}>
+          {body}
+        </AppText>
+        <MetaLine parts={[isNew && t('activity.unread'), format.age(notification.created_at)]} />
+      </View>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  isNew: { backgroundColor: colors.tint },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
+import { PillButton } from './PillButton';
+
+interface Props {
+  message: string;
+  confirmLabel: string;
+  look?: 'primary' | 'danger';
+  onConfirm(): unknown;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** The body of a sheet that asks before acting. It stays open, with the reason, if that fails. */
+export function Confirmation({
+  message,
+  confirmLabel,
+  look = 'danger',
+  onConfirm,
+  onClose,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <>
+      <AppText>{message}</AppText>
+      {children}
+      <ErrorText message={confirm.error} />
+      <PillButton
+        look={look}
+        label={confirmLabel}
+        busy={confirm.busy}
+        onPress={confirm.run}
+        testID="sheet-confirm-button"
+      />
+      <PillButton
+        look="outline"
+        label={t('common.cancel')}
+        onPress={onClose}
+        testID="sheet-cancel-button"
+      />
+    </>
+  );
+}

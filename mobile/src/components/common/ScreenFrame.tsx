@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { SPACE, themedStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ArrowLeft, X } from './icons';
+
+interface Props {
+  /** Starts the test ids of the screen and its back button. */
+  name: string;
+  title?: string;
+  /** A tab and a first step have no way back; a modal closes instead. */
+  kind?: 'pushed' | 'modal' | 'tab' | 'first';
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen's header, safe areas and room for the keyboard. */
+export function ScreenFrame({ name, title, kind = 'pushed', actions, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const leavable = kind === 'pushed' || kind === 'modal';
+  const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      testID={`${name}-screen`}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <View style={[styles.header, leavable && styles.withButton]}>
+        {leavable && (
+          <IconButton
+            icon={kind === 'modal' ? X : ArrowLeft}
+            label={kind === 'modal' ? t('common.close') : t('common.back')}
+            onPress={navigation.goBack}
+            testID={`${name}-back-button`}
+          />
+        )}
+        <View style={layout.fill}>
+          {title !== undefined && (
+            <AppText
+              role="heading"
+              variant={kind === 'tab' ? 'title' : 'section'}
+              numberOfLines={2}
+            >
+              {title}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      <View style={[layout.fill, { paddingBottom }]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: 56,
+    paddingTop: SPACE.xs,
+    paddingStart: SPACE.m,
+    paddingEnd: SPACE.s,
+  },
+  withButton: { paddingStart: SPACE.xs },
+}));

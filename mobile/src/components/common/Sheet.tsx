@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { SLIDE_MS, SPACE, themedStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { DirectionView } from './DirectionView';
+import { IconButton } from './IconButton';
+import { X } from './icons';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A dialog that slides up from the bottom. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      animationInTiming={useReducedMotion() ? 1 : SLIDE_MS}
+      backdropOpacity={0.55}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: insets.top + SPACE.l }]}
+      >
+        <DirectionView
+          testID="sheet"
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="section" style={layout.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              onPress={onClose}
+              testID="sheet-close-button"
+            />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </DirectionView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  modal: { margin: 0 },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: SPACE.l,
+    borderTopEndRadius: SPACE.l,
+    backgroundColor: colors.raised,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACE.l,
+    paddingEnd: SPACE.sm,
+    paddingTop: SPACE.sm,
+  },
+  content: { gap: SPACE.sm, padding: SPACE.l, paddingTop: SPACE.xs },
+}));

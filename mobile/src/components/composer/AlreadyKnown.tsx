@@ -1,0 +1,40 @@
+import { postHeadline } from '@askyonder/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlacePage } from '../../lib/places';
+import { useAppNavigation } from '../../navigation/routes';
+import { ChevronRight, CircleQuestionMark } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { Panel } from '../common/Panel';
+import { FactRow } from '../places/FactRow';
+
+/** Recent answers and open questions at a place, which may spare someone from asking again. */
+export const AlreadyKnown = memo(function AlreadyKnown({ placeId }: { placeId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { place } = usePlacePage(placeId);
+  if (!place || place.facts.length + place.open_questions.length === 0) return null;
+
+  const open = (postId: string) => navigation.replace('PostDetail', { postId });
+  const others = place.open_questions.filter(
+    ({ id }) => !place.facts.some(fact => fact.post_id === id),
+  );
+  return (
+    <Panel title={t('places.known')} testID="compose-known-panel">
+      {place.facts.map(fact => (
+        <FactRow key={fact.quick_question} fact={fact} onPress={() => open(fact.post_id)} />
+      ))}
+      {others.map(post => (
+        <ListRow
+          key={post.id}
+          icon={CircleQuestionMark}
+          label={postHeadline(post, t)}
+          hint={t('composer.alreadyAsked')}
+          endIcon={ChevronRight}
+          onPress={() => open(post.id)}
+          testID="compose-asked-row"
+        />
+      ))}
+    </Panel>
+  );
+});

@@ -1,0 +1,45 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DraftPost } from '../../offline/draftTypes';
+import type { DraftEditor } from '../../offline/useDraft';
+import { Pencil } from '../common/icons';
+import { Notice } from '../common/Notice';
+import { DiscardSheet } from './DiscardSheet';
+
+const hasContent = ({ body, title, photos }: DraftPost) =>
+  body !== '' || title !== '' || photos.length > 0;
+
+/** Saves the form as it changes, and says so when it opened on an earlier draft. */
+export function DraftKeeper({
+  editor,
+  queued,
+}: {
+  editor: DraftEditor<DraftPost>;
+  queued: boolean;
+}) {
+  const { t } = useTranslation();
+  const { values, initialValues } = useFormikContext<DraftPost>();
+  const [discarding, setDiscarding] = useState(false);
+  const [untouched] = useState(values);
+
+  const save = useEffectEvent((draft: DraftPost) => editor.save(draft));
+  useEffect(() => {
+    if (values !== untouched) save(values);
+  }, [values, untouched]);
+
+  if (queued || !hasContent(initialValues)) return null;
+  return (
+    <>
+      <Notice
+        testID="compose-draft-notice"
+        icon={Pencil}
+        message={t('composer.draftRestored')}
+        action={{ label: t('common.discard'), onPress: () => setDiscarding(true) }}
+      />
+      {discarding && (
+        <DiscardSheet onDiscard={() => editor.discard()} onClose={() => setDiscarding(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { QUICK_QUESTIONS } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { Radio } from '../common/icons';
+import { Panel } from '../common/Panel';
+import { SwitchRow } from '../common/SwitchRow';
+import { QUICK_ICONS } from '../posts/KindTile';
+import { AlreadyKnown } from './AlreadyKnown';
+import { BodyField } from './BodyField';
+import { useDraftField } from './useDraftField';
+
+/** Once a question is `posted`, only its words can change. */
+export function QuestionFields({ posted }: { posted: boolean }) {
+  const { t } = useTranslation();
+  const place = useDraftField('place').value;
+  const placeIsNew = useDraftField('placeIsNew').value;
+  const quick = useDraftField('quick_question');
+  const liveOnly = useDraftField('live_only');
+
+  const words = quick.value ? (
+    <BodyField label={t('composer.details')} />
+  ) : (
+    <BodyField label={t('composer.question')} placeholder={t('composer.questionPlaceholder')} />
+  );
+  if (posted) return words;
+  return (
+    <>
+      {place && !placeIsNew && <AlreadyKnown placeId={place.id} />}
+      <View>
+        <AppText variant="label">{t('places.quickAsk')}</AppText>
+        <View style={layout.wrap}>
+          {QUICK_QUESTIONS.map(code => (
+            <Chip
+              key={code}
+              role="checkbox"
+              icon={QUICK_ICONS[code]}
+              label={t(`quickQuestion.${code}`)}
+              selected={quick.value === code}
+              onPress={() => quick.set(quick.value === code ? null : code)}
+              testID={`compose-${code}-chip`}
+            />
+          ))}
+        </View>
+      </View>
+      {words}
+      <Panel>
+        <SwitchRow
+          icon={Radio}
+          label={t('composer.liveOnly')}
+          hint={t('composer.liveOnlyHint')}
+          on={liveOnly.value}
+          onChange={liveOnly.set}
+          testID="compose-live-switch"
+        />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { SPACE, themedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { LABEL_SIZE, type Marker } from './markers';
+
+export function EventLabel({ marker }: { marker: Marker }) {
+  const styles = useStyles();
+  return (
+    <View testID="map-event-label" style={[styles.label, marker.dimmed && styles.dimmed]}>
+      <AppText
+        variant="tag"
+        color={marker.dimmed ? 'placeholder' : 'eventText'}
+        centered
+        numberOfLines={2}
+        allowFontScaling={false}
+      >
+        {marker.title}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  label: {
+    maxWidth: LABEL_SIZE.width,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderColor: colors.event,
+    borderRadius: SPACE.s,
+    backgroundColor: colors.raised,
+  },
+  dimmed: { borderColor: colors.outline },
+}));

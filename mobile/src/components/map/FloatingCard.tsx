@@ -1,0 +1,90 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { layout } from '../../styles/layout';
+import { FLOATING_SHADOW, RADIUS, SLIDE_MS, SPACE, themedStyles } from '../../styles/theme';
+import { IconButton } from '../common/IconButton';
+import { X } from '../common/icons';
+
+const SLIDE_DISTANCE = 200;
+const DISMISS_DISTANCE = 60;
+
+interface Props {
+  heading: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+  testID: string;
+}
+
+/** Slides up over the map. Dragging its heading down, or Android's back button, closes it. */
+export function FloatingCard({ heading, onClose, children, testID }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+
+  useEffect(() => {
+    offset.value = withTiming(0, { duration: SLIDE_MS });
+  }, [offset]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onClose]),
+  );
+
+  const drag = Gesture.Pan()
+    .activeOffsetY(SPACE.s)
+    .onUpdate(({ translationY }) => {
+      offset.value = Math.max(0, translationY);
+    })
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      else offset.value = withTiming(0, { duration: SLIDE_MS });
+    });
+
+  return (
+    <Animated.View testID={testID} style={[styles.card, slide]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={styles.heading}>
+          <View style={layout.fill}>{heading}</View>
+          <IconButton
+            icon={X}
+            color="placeholder"
+            label={t('common.close')}
+            onPress={onClose}
+            testID={`${testID}-close-button`}
+          />
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: {
+    flexShrink: 1,
+    maxHeight: 340,
+    paddingBottom: SPACE.xs,
+    borderRadius: RADIUS.floating,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING_SHADOW,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACE.m,
+    paddingEnd: SPACE.xs,
+    paddingTop: SPACE.xs,
+  },
+}));

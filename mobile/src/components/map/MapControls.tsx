@@ -1,0 +1,58 @@
+import type { Point } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FLOATING_SHADOW, SPACE, themedStyles } from '../../styles/theme';
+import { Icon } from '../common/Icon';
+import { Plus } from '../common/icons';
+import { Tappable } from '../common/Tappable';
+import { CREDITS_HEIGHT } from './MapCredits';
+import { RecenterButton } from './RecenterButton';
+
+/** The buttons in a map's bottom corner. */
+export function MapControls({
+  onLocated,
+  onAdd,
+}: {
+  onLocated(point: Point): void;
+  onAdd?: () => void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.corner}>
+      <RecenterButton onLocated={onLocated} />
+      {onAdd && (
+        <Tappable
+          aria-label={t('newPost.title')}
+          onPress={onAdd}
+          style={styles.add}
+          testID="map-add-button"
+        >
+          <Icon shape={Plus} color="onPrimary" size={28} />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  corner: {
+    position: 'absolute',
+    bottom: CREDITS_HEIGHT,
+    start: SPACE.m,
+    end: SPACE.m,
+    alignItems: 'flex-end',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  add: {
+    width: 52,
+    height: 52,
+    marginEnd: -4,
+    borderRadius: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,44 @@
+import { cornersOf, type Place } from '@askyonder/core';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { RADIUS, themedStyles, useColors } from '../../styles/theme';
+import { areaOverlay, droppedPinOverlay } from './overlays';
+import { cameraFitting } from './projection';
+import { StreetMap } from './StreetMap';
+import { STREET_ZOOM } from './useMapCamera';
+
+const HEIGHT = 150;
+
+/** A still map of one place: its pin, or its drawn area. */
+export const PlaceMap = memo(function PlaceMap({ place }: { place: Place }) {
+  const styles = useStyles();
+  const color = useColors().question;
+  const { id, lat, lon, polygon } = place;
+  const map = useMemo(() => {
+    const center = { lat, lon };
+    if (!polygon)
+      return {
+        initialCamera: { center, zoom: STREET_ZOOM },
+        overlays: [droppedPinOverlay(center)],
+      };
+    const corners = cornersOf(polygon);
+    return {
+      initialCamera: cameraFitting(corners, center, HEIGHT * 0.85),
+      overlays: [areaOverlay([corners], color)],
+    };
+  }, [lat, lon, polygon, color]);
+  return (
+    <View style={styles.frame}>
+      <StreetMap key={id} testID="place-map-view" interactive={false} {...map} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    height: HEIGHT,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+}));

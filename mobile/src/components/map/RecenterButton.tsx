@@ -1,0 +1,48 @@
+import type { Point } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { locate } from '../../location/fix';
+import { useLocationPermission, usePosition } from '../../location/hooks';
+import { requestLocationPermission } from '../../location/permission';
+import { useAppDispatch, useDevice } from '../../store/hooks';
+import { IconButton } from '../common/IconButton';
+import { LocateFixed, MapPinOff } from '../common/icons';
+import { Notice } from '../common/Notice';
+
+export function RecenterButton({ onLocated }: { onLocated(point: Point): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { system } = useDevice();
+  const permission = useLocationPermission();
+  const position = usePosition();
+
+  const recenter = useAction(async () => {
+    if (permission === 'denied') return system.openSettings();
+    const allowed =
+      permission === 'undecided' ? await dispatch(requestLocationPermission()) : permission;
+    if (allowed === 'granted' || allowed === 'approximate')
+      onLocated(position ?? (await dispatch(locate())));
+  });
+
+  return (
+    <>
+      {recenter.error && (
+        <Notice
+          tone="danger"
+          icon={MapPinOff}
+          message={recenter.error}
+          action={{ label: t('common.close'), onPress: () => recenter.setFailure(null) }}
+        />
+      )}
+      <IconButton
+        look="floating"
+        icon={LocateFixed}
+        color="link"
+        label={t('map.recenter')}
+        disabled={recenter.busy}
+        onPress={recenter.run}
+        testID="map-recenter-button"
+      />
+    </>
+  );
+}

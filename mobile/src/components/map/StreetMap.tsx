@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import dropped from '../../assets/pins/dropped.png';
+import eventDark from '../../assets/pins/event-dark.png';
+import eventLight from '../../assets/pins/event-light.png';
+import psaDark from '../../assets/pins/psa-dark.png';
+import psaLight from '../../assets/pins/psa-light.png';
+import questionDark from '../../assets/pins/question-dark.png';
+import questionLight from '../../assets/pins/question-light.png';
+import type { MapViewProps } from '../../device/viewTypes';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useConfig } from '../../lib/config';
+import { useDevice } from '../../store/hooks';
+import { layout } from '../../styles/layout';
+import { streetMapStyle } from '../../styles/streetMap';
+import { useScheme } from '../../styles/theme';
+import { DirectionView } from '../common/DirectionView';
+import { MapCredits } from './MapCredits';
+
+const PIN_IMAGES = {
+  dropped,
+  'question-light': questionLight,
+  'question-dark': questionDark,
+  'psa-light': psaLight,
+  'psa-dark': psaDark,
+  'event-light': eventLight,
+  'event-dark': eventDark,
+};
+
+const NONE: never[] = [];
+
+type Props = Pick<MapViewProps, 'initialCamera'> &
+  Partial<Omit<MapViewProps, 'mapStyle' | 'images'>>;
+
+/** The device's map view with our street style, pins and credits. It fills its parent. */
+export function StreetMap(props: Props) {
+  const { MapView, serverUrl } = useDevice();
+  const config = useConfig();
+  const scheme = useScheme();
+  const language = useLanguage();
+  const { tile_url: tileUrl, worldview } = config ?? {};
+  const mapStyle = useMemo(() => {
+    if (!tileUrl || !worldview) return null;
+    return streetMapStyle({
+      scheme,
+      language,
+      tileUrl,
+      worldview,
+      glyphsUrl: `${serverUrl}/glyphs/{fontstack}/{range}.pbf`,
+    });
+  }, [scheme, language, tileUrl, worldview, serverUrl]);
+
+  if (!config || !mapStyle) return null;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <DirectionView direction="ltr" style={layout.fill}>
+        <MapView
+          interactive
+          overlays={NONE}
+          labels={NONE}
+          {...props}
+          mapStyle={mapStyle}
+          images={PIN_IMAGES}
+        />
+        <MapCredits config={config} />
+      </DirectionView>
+    </View>
+  );
+}

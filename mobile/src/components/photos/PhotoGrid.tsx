@@ -1,0 +1,28 @@
+import type { Photo } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { layout } from '../../styles/layout';
+import { Tappable } from '../common/Tappable';
+import { Thumbnail } from './Thumbnail';
+
+export function PhotoGrid({ photos }: { photos: Photo[] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (photos.length === 0) return null;
+  return (
+    <View style={layout.row}>
+      {photos.map((photo, index) => (
+        <Tappable
+          key={photo.object_key}
+          aria-label={t('photos.position', { number: index + 1, total: photos.length })}
+          onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
+          style={layout.fill}
+          testID="photo-open-button"
+        >
+          <Thumbnail photo={photo} style={{ aspectRatio: photos.length === 1 ? 16 / 9 : 1 }} />
+        </Tappable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Fact } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import { ChevronRight } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { QUICK_ICONS } from '../posts/KindTile';
+
+export function FactRow({ fact, onPress }: { fact: Fact; onPress(): void }) {
+  const { t } = useTranslation();
+  const age = useFormat().age(fact.created_at);
+  return (
+    <ListRow
+      testID="place-fact-row"
+      icon={QUICK_ICONS[fact.quick_question]}
+      label={t(`facts.${fact.quick_question}`, { answer: t(`quickAnswer.${fact.quick_answer}`) })}
+      hint={fact.is_live ? t('facts.live', { age }) : age}
+      endIcon={ChevronRight}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Place } from '@askyonder/core';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { layout } from '../../styles/layout';
+import { TOUCH_TARGET } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ChevronRight, MapPin, Pentagon } from '../common/icons';
+import { Tappable } from '../common/Tappable';
+
+export function PlaceLink({ place }: { place: Place }) {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      onPress={() => navigation.push('Place', { placeId: place.id })}
+      style={styles.link}
+      testID="place-open-button"
+    >
+      <Icon shape={place.polygon ? Pentagon : MapPin} color="link" size={18} />
+      <AppText variant="strong" color="link" numberOfLines={2} style={layout.shrink}>
+        {place.name}
+      </AppText>
+      <Icon shape={ChevronRight} color="link" size={16} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_TARGET },
+});

@@ -1,0 +1,9 @@
+import type { Place, PostKind } from '@askyonder/core';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** Returns to the composer with a place, or opens one if the place was chosen first. */
+export function useHandOverPlace(kind: PostKind) {
+  const navigation = useAppNavigation();
+  return (place: Place, placeIsNew = false) =>
+    navigation.popTo('Compose', { kind, picked: { place, placeIsNew } }, { merge: true });
+}

@@ -1,0 +1,32 @@
+import type { Answer, Post } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { layout } from '../../styles/layout';
+import { Avatar } from '../account/Avatar';
+import { AppText } from '../common/AppText';
+import { MetaLine } from '../common/MetaLine';
+import { authorName } from './postWording';
+
+export function Byline({ item }: { item: Post | Answer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { author } = item;
+  return (
+    <View style={layout.row}>
+      <Avatar name={author?.display_name ?? null} size={36} />
+      <View style={layout.fill}>
+        <AppText variant="label" numberOfLines={1}>
+          {authorName(author, t)}
+        </AppText>
+        <MetaLine
+          parts={[
+            author && t(`level.${author.level}`),
+            format.age(item.created_at),
+            item.edited_at && t('detail.edited'),
+          ]}
+        />
+      </View>
+    </View>
+  );
+}

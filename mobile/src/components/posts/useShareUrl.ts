@@ -1,0 +1,7 @@
+import { useConfig } from '../../lib/config';
+import { useDevice } from '../../store/hooks';
+
+export function useShareUrl(postId: string) {
+  const { serverUrl } = useDevice();
+  return `${useConfig()?.public_url ?? serverUrl}/share/${postId}`;
+}

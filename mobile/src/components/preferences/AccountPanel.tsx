@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useExportDataMutation } from '../../lib/me';
+import { useAppNavigation } from '../../navigation/routes';
+import { deleteAccount, signOut } from '../../store/account';
+import { useAppDispatch, useDevice } from '../../store/hooks';
+import { Confirmation } from '../common/Confirmation';
+import { ErrorText } from '../common/ErrorText';
+import { Ban, ChevronRight, Download, Info, LogOut, Trash } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { Panel } from '../common/Panel';
+import { Sheet } from '../common/Sheet';
+import { SwitchRow } from '../common/SwitchRow';
+
+function DeleteAccountSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [content, setContent] = useState(false);
+  return (
+    <Sheet title={t('account.delete')} onClose={onClose}>
+      <Confirmation
+        message={t('account.deleteMessage')}
+        confirmLabel={t('account.delete')}
+        onConfirm={() => dispatch(deleteAccount({ content }))}
+        onClose={onClose}
+      >
+        <SwitchRow
+          label={t('account.deleteContent')}
+          on={content}
+          onChange={setContent}
+          testID="settings-delete-content-switch"
+        />
+      </Confirmation>
+    </Sheet>
+  );
+}
+
+export function AccountPanel() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { system } = useDevice();
+  const [exportData] = useExportDataMutation();
+  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const close = () => setAsking(null);
+  const share = useAction(async () =>
+    system.shareFile({
+      name: 'askyonder-data.json',
+      mimeType: 'application/json',
+      text: await exportData().unwrap(),
+    }),
+  );
+  return (
+    <>
+      <Panel title={t('account.title')}>
+        <ListRow
+          icon={Ban}
+          label={t('blocking.title')}
+          endIcon={ChevronRight}
+          onPress={() => navigation.navigate('BlockedPeople')}
+          testID="settings-blocked-button"
+        />
+        <ListRow
+          icon={Download}
+          label={t('account.export')}
+          disabled={share.busy}
+          onPress={share.run}
+          testID="settings-export-button"
+        />
+        <ListRow
+          icon={LogOut}
+          label={t('account.signOut')}
+          onPress={() => setAsking('signOut')}
+          testID="settings-signout-button"
+        />
+        <ListRow
+          danger
+          icon={Trash}
+          label={t('account.delete')}
+          onPress={() => setAsking('delete')}
+          testID="settings-delete-button"
+        />
+      </Panel>
+      <ErrorText message={share.error} />
+      <Panel>
+        <ListRow
+          icon={Info}
+          label={t('about.title')}
+          endIcon={ChevronRight}
+          onPress={() => navigation.navigate('About')}
+          testID="settings-about-button"
+        />
+      </Panel>
+      {asking === 'signOut' && (
+        <Sheet title={t('account.signOut')} onClose={close}>
+          <Confirmation
+            look="primary"
+            message={t('account.signOutMessage')}
+            confirmLabel={t('account.signOut')}
+            onConfirm={() => dispatch(signOut())}
+            onClose={close}
+          />
+        </Sheet>
+      )}
+      {asking === 'delete' && <DeleteAccountSheet onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { setBackgroundLocation } from '../../location/background';
+import { useLocationPermission } from '../../location/hooks';
+import { useAppDispatch } from '../../store/hooks';
+import { usePreference } from '../../store/preferences';
+import { Confirmation } from '../common/Confirmation';
+import { ErrorText } from '../common/ErrorText';
+import { ChevronRight } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { Panel } from '../common/Panel';
+import { Sheet } from '../common/Sheet';
+import { SwitchRow } from '../common/SwitchRow';
+
+export function LocationPanel() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const permission = useLocationPermission() ?? 'undecided';
+  const access = useLocationAccess();
+  const inBackground = usePreference('backgroundLocation');
+  const [explaining, setExplaining] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const granted = permission === 'granted';
+
+  async function setInBackground(on: boolean) {
+    const accepted = await dispatch(
+      setBackgroundLocation(on, {
+        title: t('location.noticeTitle'),
+        body: t('location.noticeBody'),
+      }),
+    );
+    setRefused(on && !accepted);
+  }
+
+  return (
+    <>
+      <Panel title={t('location.title')}>
+        <ListRow
+          testID="settings-location-row"
+          label={t(`location.${permission}`)}
+          hint={granted ? t('location.privacy') : t('location.neededFor')}
+          {...(!granted && { value: access.label, endIcon: ChevronRight, onPress: access.onPress })}
+        />
+        <SwitchRow
+          label={t('location.background')}
+          hint={t('location.backgroundHint')}
+          on={inBackground}
+          disabled={!granted && !inBackground}
+          onChange={on => (on ? setExplaining(true) : setInBackground(false))}
+          testID="settings-background-switch"
+        />
+      </Panel>
+      <ErrorText message={refused ? t('location.backgroundRefused') : null} />
+      {explaining && (
+        <Sheet title={t('location.background')} onClose={() => setExplaining(false)}>
+          <Confirmation
+            look="primary"
+            message={t('location.backgroundExplanation')}
+            confirmLabel={t('common.allow')}
+            onConfirm={() => setInBackground(true)}
+            onClose={() => setExplaining(false)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

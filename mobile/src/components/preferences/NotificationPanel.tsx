@@ -1,0 +1,89 @@
+import { NOTIFICATION_TOGGLES } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { wordError } from '../../i18n/wordError';
+import { toApiError } from '../../lib/apiError';
+import { useNotificationPrefsQuery, useUpdateNotificationPrefsMutation } from '../../lib/me';
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '../../notifications/permission';
+import { useAppDispatch, useDevice } from '../../store/hooks';
+import { layout } from '../../styles/layout';
+import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
+import { BellOff } from '../common/icons';
+import { LoadFailure } from '../common/LoadFailure';
+import { Notice } from '../common/Notice';
+import { Panel } from '../common/Panel';
+import { Spinner } from '../common/Spinner';
+import { SwitchRow } from '../common/SwitchRow';
+import { ChoiceRow } from './ChoiceRow';
+import { QuietHoursRows } from './QuietHoursRows';
+
+const RADIUS_CHOICES_KM = [1, 5, 10, 25];
+
+function PermissionNotice() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { system } = useDevice();
+  const permission = useNotificationPermission();
+  if (permission === null || permission === 'granted') return null;
+  const action =
+    permission === 'denied'
+      ? { label: t('common.openSettings'), onPress: () => system.openSettings() }
+      : { label: t('common.allow'), onPress: () => dispatch(requestNotificationPermission()) };
+  return (
+    <Notice
+      testID="settings-notifications-notice"
+      icon={BellOff}
+      message={t('alerts.notAllowed')}
+      action={action}
+    />
+  );
+}
+
+export function NotificationPanel() {
+  const { t } = useTranslation();
+  const { data: prefs, error: loadError, refetch } = useNotificationPrefsQuery();
+  const [update, { error: saveError }] = useUpdateNotificationPrefsMutation();
+  return (
+    <View style={layout.stack}>
+      <AppText role="heading" variant="section">
+        {t('activity.notifications')}
+      </AppText>
+      <PermissionNotice />
+      <ErrorText message={saveError && wordError(toApiError(saveError), t)} />
+      {!prefs &&
+        (loadError ? <LoadFailure error={toApiError(loadError)} onRetry={refetch} /> : <Spinner />)}
+      {prefs && (
+        <Panel>
+          {NOTIFICATION_TOGGLES.map(toggle => (
+            <SwitchRow
+              key={toggle}
+              label={t(`alerts.${toggle}`)}
+              hint={t(`alerts.${toggle}Hint`)}
+              on={prefs[toggle]}
+              onChange={on => update({ [toggle]: on })}
+              testID={`settings-${toggle}-switch`}
+            />
+          ))}
+          {prefs.nearby_events && (
+            <ChoiceRow
+              name="settings-radius"
+              label={t('alerts.radius')}
+              choices={RADIUS_CHOICES_KM}
+              chosen={prefs.event_radius_km}
+              labelOf={value => t('units.kilometres', { value })}
+              onChoose={event_radius_km => update({ event_radius_km })}
+            />
+          )}
+          <QuietHoursRows
+            hours={prefs.quiet_hours}
+            onChange={quiet_hours => void update({ quiet_hours })}
+          />
+        </Panel>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { QueuedItem } from '../../offline/queueTypes';
+import { Badge } from '../common/Badge';
+import { CircleAlert, Clock } from '../common/icons';
+
+export const isOnItsWay = (state: QueuedItem['state']) =>
+  state === 'waiting' || state === 'sending';
+
+export function QueueBadge({ state }: Pick<QueuedItem, 'state'>) {
+  const { t } = useTranslation();
+  return isOnItsWay(state) ? (
+    <Badge tone="muted" icon={Clock} label={t(`queue.${state}`)} />
+  ) : (
+    <Badge tone="danger" icon={CircleAlert} label={t('queue.notSent')} />
+  );
+}

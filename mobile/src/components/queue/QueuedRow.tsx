@@ -1,0 +1,100 @@
+import { answerHeadline, postHeadline } from '@askyonder/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { wordError } from '../../i18n/wordError';
+import { useAppNavigation } from '../../navigation/routes';
+import { confirmQueued, discardQueued } from '../../offline/queue';
+import type { QueuedItem } from '../../offline/queueTypes';
+import { useAppDispatch } from '../../store/hooks';
+import { layout } from '../../styles/layout';
+import { SPACE } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
+import { Pencil, SendHorizontal, Trash } from '../common/icons';
+import { TextButton } from '../common/TextButton';
+import { Tile } from '../common/Tile';
+import { DiscardSheet } from '../composer/DiscardSheet';
+import { DraftPhotos } from '../photos/DraftPhotos';
+import { kindName } from '../posts/postWording';
+import { isOnItsWay, QueueBadge } from './QueueBadge';
+
+/** A post or answer that has not reached the server, with why and what can be done. */
+export function QueuedRow({ item }: { item: QueuedItem }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [discarding, setDiscarding] = useState(false);
+  const queuedId = item.draft.id;
+  const send = useAction(async () => dispatch(confirmQueued(queuedId)));
+
+  function edit() {
+    if (item.type === 'post') navigation.navigate('Compose', { kind: item.draft.kind, queuedId });
+    else navigation.navigate('EditAnswer', { postId: item.draft.post_id, queuedId });
+  }
+
+  return (
+    <Tile testID="queue-row">
+      <View style={layout.wrap}>
+        <AppText variant="tag" color={item.type === 'post' ? `${item.draft.kind}Text` : 'link'}>
+          {item.type === 'post' ? kindName(item.draft, t) : t('answers.yours')}
+        </AppText>
+        <QueueBadge state={item.state} />
+      </View>
+      <View>
+        <AppText variant="strong" numberOfLines={4}>
+          {item.type === 'post'
+            ? postHeadline({ ...item.draft, title: item.draft.title || null }, t)
+            : answerHeadline(item.draft, t)}
+        </AppText>
+        {item.type === 'post' && (
+          <AppText variant="secondary" numberOfLines={1}>
+            {item.draft.place?.name}
+          </AppText>
+        )}
+      </View>
+      {item.draft.photos.length > 0 && <DraftPhotos photos={item.draft.photos} />}
+      {item.state === 'waiting' && <AppText variant="meta">{t('queue.waitingHint')}</AppText>}
+      {item.state === 'needs_confirmation' && (
+        <AppText variant="secondary">{t('queue.stale')}</AppText>
+      )}
+      <ErrorText
+        message={
+          send.error ?? (item.state === 'refused' && item.error ? wordError(item.error, t) : null)
+        }
+      />
+      <View style={[layout.wrap, styles.actions]}>
+        {!isOnItsWay(item.state) && (
+          <TextButton
+            icon={SendHorizontal}
+            label={t('queue.send')}
+            onPress={send.run}
+            testID="queue-send-button"
+          />
+        )}
+        <TextButton
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={edit}
+          testID="queue-edit-button"
+        />
+        <TextButton
+          icon={Trash}
+          color="danger"
+          label={t('common.discard')}
+          onPress={() => setDiscarding(true)}
+          testID="queue-discard-button"
+        />
+      </View>
+      {discarding && (
+        <DiscardSheet
+          onDiscard={() => dispatch(discardQueued(queuedId))}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { columnGap: SPACE.l, marginVertical: -SPACE.s } });

@@ -1,0 +1,137 @@
+import { isEditable, type Answer, type Post } from '@askyonder/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSetBlockedMutation } from '../../lib/users';
+import { useIsMine } from '../account/useIsMine';
+import { Confirmation } from '../common/Confirmation';
+import { IconButton } from '../common/IconButton';
+import { Ban, Ellipsis, Flag, Pencil, Trash, UserRound } from '../common/icons';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { authorName } from '../posts/postWording';
+import { isHidden } from './ModerationNotice';
+import { ReportForm } from './ReportForm';
+
+interface Props {
+  type: 'post' | 'answer';
+  item: Post | Answer;
+  onEdit(): void;
+  onDelete(): Promise<unknown>;
+}
+
+type Step = 'menu' | 'delete' | 'report' | 'reportAuthor' | 'block';
+
+// One sheet changes its content from step to step, as iOS cannot open a dialog while another closes.
+function ItemSheet({ type, item, onEdit, onDelete, onClose }: Props & { onClose(): void }) {
+  const { t } = useTranslation();
+  const [setBlocked] = useSetBlockedMutation();
+  const [step, setStep] = useState<Step>('menu');
+  const mine = useIsMine(item);
+  const { author } = item;
+  const name = authorName(author, t);
+  const inTime = isEditable(item, Date.now());
+
+  const titles: Record<Step, string> = {
+    menu: t('common.more'),
+    delete: t(`deletion.${type}`),
+    report: t(`report.${type}`),
+    reportAuthor: t('report.user', { name }),
+    block: t('blocking.block', { name }),
+  };
+
+  function edit() {
+    onClose();
+    onEdit();
+  }
+
+  return (
+    <Sheet title={titles[step]} onClose={onClose}>
+      {step === 'menu' && mine && (
+        <View>
+          {!isHidden(item) && (
+            <ListRow
+              icon={Pencil}
+              label={t('common.edit')}
+              hint={inTime ? undefined : t('errors.edit_window_closed')}
+              disabled={!inTime}
+              onPress={edit}
+              testID="menu-edit-button"
+            />
+          )}
+          <ListRow
+            danger
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={() => setStep('delete')}
+            testID="menu-delete-button"
+          />
+        </View>
+      )}
+      {step === 'menu' && !mine && (
+        <View>
+          <ListRow
+            icon={Flag}
+            label={titles.report}
+            onPress={() => setStep('report')}
+            testID="menu-report-button"
+          />
+          {author && (
+            <ListRow
+              icon={UserRound}
+              label={titles.reportAuthor}
+              onPress={() => setStep('reportAuthor')}
+              testID="menu-report-author-button"
+            />
+          )}
+          {author && (
+            <ListRow
+              danger
+              icon={Ban}
+              label={titles.block}
+              onPress={() => setStep('block')}
+              testID="menu-block-button"
+            />
+          )}
+        </View>
+      )}
+      {step === 'delete' && (
+        <Confirmation
+          message={t(`deletion.${type}Message`)}
+          confirmLabel={t('common.delete')}
+          onConfirm={onDelete}
+          onClose={onClose}
+        />
+      )}
+      {step === 'report' && <ReportForm type={type} id={item.id} onClose={onClose} />}
+      {step === 'reportAuthor' && author && (
+        <ReportForm type="user" id={author.id} onClose={onClose} />
+      )}
+      {step === 'block' && author && (
+        <Confirmation
+          message={t('blocking.message')}
+          confirmLabel={t('blocking.confirm')}
+          onConfirm={() => setBlocked({ userId: author.id, blocked: true }).unwrap()}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** The "…" on a post or an answer: edit and delete for its author, report and block for others. */
+export function ItemMenu(props: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.more')}
+        onPress={() => setOpen(true)}
+        testID={`${props.type}-menu-button`}
+      />
+      {open && <ItemSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

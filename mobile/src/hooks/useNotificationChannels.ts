@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../store/hooks';
+
+/** Keeps the names in Android's notification settings in the app's language. */
+export function useNotificationChannels() {
+  const { t } = useTranslation();
+  const { notifications } = useDevice();
+  useEffect(() => {
+    void notifications.nameChannels({
+      followed: t('alerts.followed'),
+      nearby_event: t('alerts.nearby_events'),
+      arrival: t('alerts.arrival'),
+      answer: t('alerts.my_answers'),
+      tip: t('profile.tips'),
+      level: t('alerts.levels'),
+    });
+  }, [notifications, t]);
+}

@@ -1,0 +1,15 @@
+import { useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useChosenLanguage } from '../store/preferences';
+import { createTranslator } from './translations';
+import { LanguageContext } from './useLanguage';
+
+export function LanguageProvider({ children }: { children: ReactNode }) {
+  const language = useChosenLanguage();
+  const i18n = useMemo(() => createTranslator(language), [language]);
+  return (
+    <LanguageContext value={language}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
+}

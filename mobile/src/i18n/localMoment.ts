@@ -1,0 +1,32 @@
+import type { Language } from '@askyonder/core';
+import moment from 'moment';
+import 'moment/locale/ar';
+import 'moment/locale/de';
+import 'moment/locale/es';
+import 'moment/locale/fr';
+import 'moment/locale/hi';
+import 'moment/locale/id';
+import 'moment/locale/it';
+import 'moment/locale/ja';
+import 'moment/locale/ko';
+import 'moment/locale/nl';
+import 'moment/locale/pl';
+import 'moment/locale/pt';
+import 'moment/locale/ru';
+import 'moment/locale/tr';
+import 'moment/locale/uk';
+import 'moment/locale/vi';
+import 'moment/locale/zh-cn';
+
+// These two bring digits of their own. Dates should use the same digits as every other number.
+for (const language of ['ar', 'hi']) {
+  const { format } = new Intl.NumberFormat(language);
+  moment.updateLocale(language, {
+    postformat: (text: string) => text.replace(/\d/g, digit => format(Number(digit))),
+  });
+}
+// Loading a locale also makes it the global one.
+moment.locale('en');
+
+export const localMoment = (time: moment.MomentInput, language: Language) =>
+  moment(time).locale(language === 'zh-Hans' ? 'zh-cn' : language);

@@ -1,0 +1,59 @@
+import { distanceM, type Point, type Post } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../hooks/useNow';
+import { useDevice } from '../store/hooks';
+import { localMoment } from './localMoment';
+import { useLanguage } from './useLanguage';
+
+const METRES_PER_FOOT = 0.3048;
+const METRES_PER_MILE = 1609.344;
+
+const roughly = (value: number) => (value < 10 ? Math.round(value * 10) / 10 : Math.round(value));
+const toTens = (value: number) => Math.max(10, Math.round(value / 10) * 10);
+
+/** Dates, ages and distances in the reader's language, time zone and units. */
+export function useFormat() {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  const language = useLanguage();
+  const now = useNow();
+  const local = (time: string | number | Date) => localMoment(time, language);
+
+  function day(time: string | number) {
+    const daysAhead = local(time).startOf('day').diff(local(now).startOf('day'), 'days');
+    if (daysAhead === 0) return t('time.today');
+    if (daysAhead === 1) return t('time.tomorrow');
+    return t('time.date', { weekday: local(time).format('ddd'), date: local(time).format('ll') });
+  }
+
+  const time = (instant: string | Date) => local(instant).format('LT');
+  const dayAndTime = (instant: string) =>
+    t('time.dayAndTime', { day: day(instant), time: time(instant) });
+
+  return {
+    day,
+    time,
+    dayAndTime,
+    number: (value: number) => value.toLocaleString(language),
+    // A phone whose clock runs behind must not show a post as made in the future.
+    age: (instant: string) => local(Math.min(Date.parse(instant), now)).from(now),
+    eventSpan({ starts_at, ends_at }: Pick<Post, 'starts_at' | 'ends_at'>) {
+      if (!starts_at) return null;
+      if (!ends_at) return dayAndTime(starts_at);
+      const end = local(ends_at).isSame(starts_at, 'day') ? time(ends_at) : dayAndTime(ends_at);
+      return t('time.span', { start: dayAndTime(starts_at), end });
+    },
+    distance(from: Point | null, to: Point) {
+      if (!from) return null;
+      const metres = distanceM(from, to);
+      if (system.usesMiles()) {
+        return metres < 300
+          ? t('units.feet', { value: toTens(metres / METRES_PER_FOOT) })
+          : t('units.miles', { value: roughly(metres / METRES_PER_MILE) });
+      }
+      return metres < 995
+        ? t('units.metres', { value: toTens(metres) })
+        : t('units.kilometres', { value: roughly(metres / 1000) });
+    },
+  };
+}

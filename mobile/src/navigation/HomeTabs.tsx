@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ActivityScreen } from '../screens/ActivityScreen';
+import { CommunityMapScreen } from '../screens/CommunityMapScreen';
+import { EventsScreen } from '../screens/EventsScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Map" component={CommunityMapScreen} options={{ lazy: false }} />
+      <Tabs.Screen name="Events" component={EventsScreen} />
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import { APP_LINK_PREFIX, idSchema, type Me } from '@askyonder/core';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useDirection } from '../i18n/useLanguage';
+import { useDevice } from '../store/hooks';
+import { useMe } from '../store/session';
+import { COLORS, useScheme } from '../styles/theme';
+import { RootStack, type Stage } from './RootStack';
+import type { Routes } from './routes';
+
+function stageOf(me: Me | null): Stage {
+  if (!me) return 'signedOut';
+  return me.display_name && me.rules_accepted ? 'ready' : 'newAccount';
+}
+
+function useNavigationTheme() {
+  const scheme = useScheme();
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: COLORS[scheme].background } };
+  }, [scheme]);
+}
+
+export function Navigation() {
+  const navigation = useNavigationContainerRef<Routes>();
+  const { links } = useDevice();
+  const stage = stageOf(useMe());
+  const [mounted, setMounted] = useState(false);
+  // A link waits here through a cold start and through signing in.
+  const [link, setLink] = useState<string | null>(null);
+
+  useEffect(() => {
+    void links.initial().then(first => setLink(newer => newer ?? first));
+    return links.watch(setLink);
+  }, [links]);
+
+  useEffect(() => {
+    if (!link || !mounted || stage !== 'ready') return;
+    setLink(null);
+    const [page, id] = link.slice(APP_LINK_PREFIX.length).split(/[/?#]/);
+    const postId = idSchema.safeParse(id).data;
+    if (page === 'post' && postId) navigation.navigate('PostDetail', { postId });
+    if (page === 'profile') navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
+  }, [link, mounted, stage, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      direction={useDirection()}
+      documentTitle={{ enabled: false }}
+      onReady={() => setMounted(true)}
+    >
+      <RootStack stage={stage} />
+    </NavigationContainer>
+  );
+}

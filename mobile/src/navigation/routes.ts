@@ -1,0 +1,62 @@
+import type {
+  Answer,
+  CodeRequest,
+  Photo,
+  Place,
+  Point,
+  Post,
+  PostKind,
+  QuickQuestion,
+} from '@askyonder/core';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { CountryCode } from 'libphonenumber-js/min';
+
+export interface PickedPlace {
+  place: Place;
+  /** A dropped pin or a drawn area, which the server does not know yet. */
+  placeIsNew: boolean;
+}
+
+export type TabRoutes = {
+  Map: { place: Place } | undefined;
+  Events: undefined;
+  Activity: undefined;
+  Profile: undefined;
+};
+
+export type Routes = {
+  SignIn: { country: CountryCode } | undefined;
+  Country: undefined;
+  Code: { request: CodeRequest; e164: string; lockedUntil?: number };
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PlaceSearch: undefined;
+  MapList: undefined;
+  PostDetail: { postId: string };
+  PhotoViewer: { photos: Photo[]; index: number };
+  Place: { placeId: string };
+  Compose: {
+    kind: PostKind;
+    picked?: PickedPlace;
+    quickQuestion?: QuickQuestion;
+    queuedId?: string;
+  };
+  EditPost: { post: Post };
+  EditAnswer: { answer: Answer } | { postId: string; queuedId: string };
+  PlacePicker: { kind: PostKind };
+  DropPin: { kind: PostKind; point: Point };
+  DrawArea: { kind: PostKind; point: Point };
+  FollowedPlaces: undefined;
+  Preferences: undefined;
+  Language: undefined;
+  BlockedPeople: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

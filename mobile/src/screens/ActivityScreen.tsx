@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityPosts } from '../components/activity/ActivityPosts';
+import { NotificationList } from '../components/activity/NotificationList';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { Segments } from '../components/common/Segments';
+import { useUnreadCount } from '../notifications/inbox';
+import { SPACE } from '../styles/theme';
+
+const LISTS = ['posts', 'notifications'] as const;
+
+export function ActivityScreen() {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const hasUnread = useUnreadCount() > 0;
+  const [shown, setShown] = useState<(typeof LISTS)[number]>(hasUnread ? 'notifications' : 'posts');
+
+  const openOnUnread = useEffectEvent(() => hasUnread && setShown('notifications'));
+  useEffect(() => {
+    if (focused) openOnUnread();
+  }, [focused]);
+
+  return (
+    <ScreenFrame name="activity" kind="tab" title={t('tabs.activity')}>
+      <View style={styles.switcher}>
+        <Segments
+          name="activity"
+          label={t('tabs.activity')}
+          choices={LISTS}
+          chosen={shown}
+          labelOf={list => t(`activity.${list}`)}
+          onChoose={setShown}
+        />
+      </View>
+      {shown === 'posts' ? <ActivityPosts /> : <NotificationList />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+});

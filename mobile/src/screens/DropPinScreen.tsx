@@ -1,0 +1,81 @@
+import { distanceM, SAME_PLACE_RADIUS_M, type Point } from '@askyonder/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { BottomBar } from '../components/common/BottomBar';
+import { Chip } from '../components/common/Chip';
+import { MapPin, MapPinPlus } from '../components/common/icons';
+import { Notice } from '../components/common/Notice';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { MapControls } from '../components/map/MapControls';
+import { droppedPinOverlay, userOverlay } from '../components/map/overlays';
+import { StreetMap } from '../components/map/StreetMap';
+import { PLACE_ZOOM, useMapCamera } from '../components/map/useMapCamera';
+import { NewPlaceForm } from '../components/places/NewPlaceForm';
+import { useHandOverPlace } from '../components/places/useHandOverPlace';
+import { usePlaceSearch } from '../lib/places';
+import { usePosition } from '../location/hooks';
+import type { ScreenProps } from '../navigation/routes';
+import { layout } from '../styles/layout';
+
+const MAX_OFFERED = 3;
+
+export function DropPinScreen({ route }: ScreenProps<'DropPin'>) {
+  const { kind, point: start } = route.params;
+  const { t } = useTranslation();
+  const handOver = useHandOverPlace(kind);
+  const position = usePosition();
+  const { mapRef, moveTo } = useMapCamera();
+  const [pin, setPin] = useState(start);
+  const overlays = useMemo(() => [userOverlay(position), droppedPinOverlay(pin)], [position, pin]);
+  const existing = usePlaceSearch('', pin)
+    .places.filter(place => distanceM(place, pin) <= SAME_PLACE_RADIUS_M)
+    .slice(0, MAX_OFFERED);
+
+  function dropWhereUserIs({ lat, lon }: Point) {
+    setPin({ lat, lon });
+    moveTo({ lat, lon }, PLACE_ZOOM);
+  }
+
+  return (
+    <ScreenFrame name="pin" kind="modal" title={t('pin.title')}>
+      <View style={layout.fill}>
+        <StreetMap
+          ref={mapRef}
+          testID="pin-map-view"
+          initialCamera={{ center: start, zoom: PLACE_ZOOM }}
+          overlays={overlays}
+          onPress={setPin}
+          onLongPress={setPin}
+        />
+        <Notice tone="floating" icon={MapPinPlus} message={t('pin.hint')} style={layout.overMap} />
+        <MapControls onLocated={dropWhereUserIs} />
+      </View>
+      <BottomBar>
+        {existing.length > 0 && (
+          <View>
+            <AppText variant="label">{t('pin.existing')}</AppText>
+            <View style={layout.wrap}>
+              {existing.map(place => (
+                <Chip
+                  key={place.id}
+                  icon={MapPin}
+                  label={place.name}
+                  onPress={() => handOver(place)}
+                  testID="pin-existing-chip"
+                />
+              ))}
+            </View>
+          </View>
+        )}
+        <NewPlaceForm
+          kind={kind}
+          shape={pin}
+          label={t('pin.name')}
+          confirmLabel={t('pin.confirm')}
+        />
+      </BottomBar>
+    </ScreenFrame>
+  );
+}

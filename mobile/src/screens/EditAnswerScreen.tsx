@@ -1,0 +1,112 @@
+import { lengthBeside, TEXT_LENGTHS, type Answer } from '@askyonder/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText';
+import { BottomBar } from '../components/common/BottomBar';
+import { ErrorText } from '../components/common/ErrorText';
+import { PillButton } from '../components/common/PillButton';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { ScrollPage } from '../components/common/ScrollPage';
+import { TextField } from '../components/common/TextField';
+import { LeaveGuard } from '../components/composer/LeaveGuard';
+import { PhotoField } from '../components/photos/PhotoField';
+import { usePhotoAdder } from '../components/photos/usePhotoAdder';
+import { useAction } from '../hooks/useAction';
+import { wordLengthProblem } from '../i18n/wordError';
+import type { ScreenProps } from '../navigation/routes';
+import { editAnswer } from '../offline/directSends';
+import { draftOfAnswer, type DraftAnswer } from '../offline/draftTypes';
+import { useAnswerDraft } from '../offline/useDraft';
+import { useAppDispatch } from '../store/hooks';
+
+interface FormProps {
+  initial: DraftAnswer;
+  photosFixed?: boolean;
+  /** Keeps each change. Without it, leaving asks first. */
+  keep?: (draft: DraftAnswer) => void;
+  onSubmit(draft: DraftAnswer): Promise<unknown>;
+}
+
+function AnswerEditor({ initial, photosFixed, keep, onSubmit }: FormProps) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(initial);
+  const [untouched] = useState(initial);
+  const [saved, setSaved] = useState(false);
+  const problem = wordLengthProblem(
+    draft.body,
+    lengthBeside(draft.quick_answer, TEXT_LENGTHS.answer),
+    t,
+  );
+
+  function change(changes: Partial<DraftAnswer>) {
+    setDraft({ ...draft, ...changes });
+    keep?.({ ...draft, ...changes });
+  }
+
+  const adder = usePhotoAdder(draft.photos, photos => change({ photos }));
+  const save = useAction(async () => {
+    await onSubmit(draft);
+    setSaved(true);
+  });
+
+  return (
+    <ScreenFrame name="edit" title={t('composer.editAnswer')}>
+      <ScrollPage>
+        {draft.quick_answer && (
+          <AppText variant="headline">{t(`quickAnswer.${draft.quick_answer}`)}</AppText>
+        )}
+        <TextField
+          multiline
+          label={t('answers.yours')}
+          value={draft.body}
+          onChangeText={body => change({ body })}
+          max={TEXT_LENGTHS.answer.max}
+          error={problem}
+          testID="edit-body-input"
+        />
+        {photosFixed ? (
+          <AppText variant="meta">{t('errors.live_photos_fixed')}</AppText>
+        ) : (
+          <PhotoField photos={draft.photos} adder={adder} />
+        )}
+      </ScrollPage>
+      <BottomBar>
+        <ErrorText message={save.error} />
+        <PillButton
+          label={t('common.save')}
+          busy={save.busy}
+          disabled={problem !== null || adder.busy}
+          onPress={save.run}
+          testID="edit-save-button"
+        />
+      </BottomBar>
+      <LeaveGuard changed={!keep && draft !== untouched} saved={saved} />
+    </ScreenFrame>
+  );
+}
+
+function SentAnswerEditor({ answer }: { answer: Answer }) {
+  const dispatch = useAppDispatch();
+  return (
+    <AnswerEditor
+      initial={draftOfAnswer(answer)}
+      photosFixed={answer.is_live}
+      onSubmit={draft => dispatch(editAnswer(answer, draft))}
+    />
+  );
+}
+
+function QueuedAnswerEditor({ postId, queuedId }: { postId: string; queuedId: string }) {
+  const editor = useAnswerDraft(postId, queuedId);
+
+  async function send(draft: DraftAnswer) {
+    const outcome = await editor.submit(draft);
+    if (outcome.status === 'refused') throw outcome.error;
+  }
+
+  return <AnswerEditor initial={editor.initial} keep={editor.save} onSubmit={send} />;
+}
+
+export function EditAnswerScreen({ route: { params } }: ScreenProps<'EditAnswer'>) {
+  return 'answer' in params ? <SentAnswerEditor {...params} /> : <QueuedAnswerEditor {...params} />;
+}

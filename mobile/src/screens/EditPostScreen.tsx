@@ -1,0 +1,36 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { LeaveGuard } from '../components/composer/LeaveGuard';
+import { PostForm } from '../components/composer/PostForm';
+import type { ScreenProps } from '../navigation/routes';
+import { editPost } from '../offline/directSends';
+import { draftOfPost, type DraftPost } from '../offline/draftTypes';
+import { useAppDispatch } from '../store/hooks';
+
+function FormGuard({ saved }: { saved: boolean }) {
+  return <LeaveGuard changed={useFormikContext().dirty} saved={saved} />;
+}
+
+export function EditPostScreen({ route }: ScreenProps<'EditPost'>) {
+  const { post } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [saved, setSaved] = useState(false);
+
+  async function save(draft: DraftPost) {
+    await dispatch(editPost(post, draft));
+    setSaved(true);
+  }
+
+  return (
+    <ScreenFrame name="edit" title={t('composer.editPost')}>
+      <PostForm initial={draftOfPost(post)} posted onSubmit={save}>
+        <AppText variant="strong">{post.place.name}</AppText>
+        <FormGuard saved={saved} />
+      </PostForm>
+    </ScreenFrame>
+  );
+}

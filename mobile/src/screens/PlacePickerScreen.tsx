@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../components/common/Chip';
+import { MapPinPlus, Pentagon } from '../components/common/icons';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { PlaceFinder } from '../components/places/PlaceFinder';
+import { useHandOverPlace } from '../components/places/useHandOverPlace';
+import { useSearchOrigin } from '../hooks/useSearchOrigin';
+import type { ScreenProps } from '../navigation/routes';
+import { layout } from '../styles/layout';
+import { SPACE } from '../styles/theme';
+
+export function PlacePickerScreen({ navigation, route }: ScreenProps<'PlacePicker'>) {
+  const { kind } = route.params;
+  const { t } = useTranslation();
+  const point = useSearchOrigin();
+  return (
+    <ScreenFrame name="picker" kind="modal" title={t('places.choose')}>
+      <PlaceFinder onChoose={useHandOverPlace(kind)}>
+        {point && (
+          <View style={[layout.wrap, styles.tools]}>
+            <Chip
+              icon={MapPinPlus}
+              label={t('pin.title')}
+              onPress={() => navigation.navigate('DropPin', { kind, point })}
+              testID="picker-pin-button"
+            />
+            {kind === 'question' && (
+              <Chip
+                icon={Pentagon}
+                label={t('area.title')}
+                onPress={() => navigation.navigate('DrawArea', { kind, point })}
+                testID="picker-area-button"
+              />
+            )}
+          </View>
+        )}
+      </PlaceFinder>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { paddingHorizontal: SPACE.m } });

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText';
+import { IconButton } from '../components/common/IconButton';
+import { Flag, MessageCircle } from '../components/common/icons';
+import { LoadFailure } from '../components/common/LoadFailure';
+import { PagedListView } from '../components/common/PagedListView';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { Sheet } from '../components/common/Sheet';
+import { Spinner } from '../components/common/Spinner';
+import { PlaceOverview } from '../components/places/PlaceOverview';
+import { PostRow } from '../components/posts/PostRow';
+import { ReportForm } from '../components/trust/ReportForm';
+import { usePlacePage, usePlacePosts } from '../lib/places';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PlaceScreen({ route }: ScreenProps<'Place'>) {
+  const { placeId } = route.params;
+  const { t } = useTranslation();
+  const page = usePlacePage(placeId);
+  const posts = usePlacePosts(placeId);
+  const [reporting, setReporting] = useState(false);
+  const { place } = page;
+
+  if (!place) {
+    return (
+      <ScreenFrame name="place" title={t('composer.place')}>
+        {page.error ? <LoadFailure error={page.error} onRetry={page.refresh} /> : <Spinner />}
+      </ScreenFrame>
+    );
+  }
+
+  function refresh() {
+    page.refresh();
+    posts.refresh();
+  }
+
+  const items = posts.items.filter(post => !place.open_questions.some(({ id }) => id === post.id));
+  return (
+    <ScreenFrame
+      name="place"
+      title={t('composer.place')}
+      actions={
+        <IconButton
+          icon={Flag}
+          label={t('report.place')}
+          onPress={() => setReporting(true)}
+          testID="place-report-button"
+        />
+      }
+    >
+      <PagedListView
+        testID="place-posts-list"
+        list={{ ...posts, items, refresh }}
+        header={
+          <>
+            <PlaceOverview place={place} />
+            {items.length > 0 && (
+              <AppText role="heading" variant="section">
+                {t('places.recentPosts')}
+              </AppText>
+            )}
+          </>
+        }
+        renderItem={post => <PostRow post={post} look="atPlace" />}
+        empty={
+          place.open_questions.length > 0
+            ? null
+            : { icon: MessageCircle, title: t('places.noPosts'), message: t('places.noPostsHint') }
+        }
+      />
+      {reporting && (
+        <Sheet title={t('report.place')} onClose={() => setReporting(false)}>
+          <ReportForm type="place" id={place.id} onClose={() => setReporting(false)} />
+        </Sheet>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Place } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { PlaceFinder } from '../components/places/PlaceFinder';
+import type { ScreenProps } from '../navigation/routes';
+import { useAppDispatch } from '../store/hooks';
+import { placeSearched } from '../store/preferences';
+
+export function PlaceSearchScreen({ navigation }: ScreenProps<'PlaceSearch'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  function showOnMap(place: Place) {
+    dispatch(placeSearched(place));
+    navigation.popTo('Tabs', { screen: 'Map', params: { place } });
+  }
+
+  return (
+    <ScreenFrame name="search" kind="modal" title={t('places.find')}>
+      <PlaceFinder onChoose={showOnMap} />
+    </ScreenFrame>
+  );
+}

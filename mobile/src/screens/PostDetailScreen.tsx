@@ -1,0 +1,111 @@
+import { hasEnded, postHeadline } from '@askyonder/core';
+import { useTranslation } from 'react-i18next';
+import { AnswerBox } from '../components/answers/AnswerBox';
+import { AnswerList } from '../components/answers/AnswerList';
+import { BottomBar } from '../components/common/BottomBar';
+import { IconButton } from '../components/common/IconButton';
+import { Clock, EyeOff, Share } from '../components/common/icons';
+import { LoadFailure } from '../components/common/LoadFailure';
+import { Notice } from '../components/common/Notice';
+import { OfflineNotice } from '../components/common/OfflineNotice';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { ScrollPage } from '../components/common/ScrollPage';
+import { Spinner } from '../components/common/Spinner';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { PostActions } from '../components/posts/PostActions';
+import { PostHeader } from '../components/posts/PostHeader';
+import { useShareUrl } from '../components/posts/useShareUrl';
+import { QueuedRow } from '../components/queue/QueuedRow';
+import { ItemMenu } from '../components/trust/ItemMenu';
+import { isHidden } from '../components/trust/ModerationNotice';
+import { useNow } from '../hooks/useNow';
+import { useDeletePostMutation } from '../lib/posts';
+import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useQueuedItem } from '../offline/queue';
+import { usePostDetail } from '../offline/usePostDetail';
+import { useDevice } from '../store/hooks';
+
+function SentPost({ postId }: { postId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { system } = useDevice();
+  const now = useNow();
+  const shareUrl = useShareUrl(postId);
+  const [deletePost] = useDeletePostMutation();
+  const { post, isGone, ...loading } = usePostDetail(postId);
+
+  if (isGone || !post) {
+    return (
+      <ScreenFrame name="detail">
+        {isGone && (
+          <StatusMessage
+            testID="detail-gone"
+            icon={EyeOff}
+            title={t('detail.gone')}
+            message={t('detail.goneHint')}
+            action={{ label: t('common.back'), onPress: navigation.goBack }}
+          />
+        )}
+        {!isGone &&
+          (loading.error ? (
+            <LoadFailure error={loading.error} onRetry={loading.refresh} />
+          ) : (
+            <Spinner />
+          ))}
+      </ScreenFrame>
+    );
+  }
+
+  const visible = !isHidden(post);
+  const ended = hasEnded(post, now);
+  return (
+    <ScreenFrame
+      name="detail"
+      title={t(`kind.${post.kind}`)}
+      actions={
+        <>
+          {visible && (
+            <IconButton
+              icon={Share}
+              label={t('detail.share')}
+              onPress={() => system.share({ title: postHeadline(post, t), url: shareUrl })}
+              testID="detail-share-button"
+            />
+          )}
+          <ItemMenu
+            type="post"
+            item={post}
+            onEdit={() => navigation.navigate('EditPost', { post })}
+            onDelete={() => deletePost(postId).unwrap().then(navigation.goBack)}
+          />
+        </>
+      }
+    >
+      <OfflineNotice />
+      <AnswerList post={post} {...loading}>
+        <PostHeader post={post} />
+        {visible && !ended && <PostActions post={post} />}
+      </AnswerList>
+      {visible && !ended && <AnswerBox post={post} />}
+      {visible && ended && (
+        <BottomBar>
+          <Notice testID="detail-ended-notice" icon={Clock} message={t('errors.post_ended')} />
+        </BottomBar>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
+  const { postId } = route.params;
+  const { t } = useTranslation();
+  const queued = useQueuedItem(postId);
+  if (queued?.type !== 'post') return <SentPost key={postId} postId={postId} />;
+  return (
+    <ScreenFrame name="detail" title={t(`kind.${queued.draft.kind}`)}>
+      <ScrollPage>
+        <QueuedRow item={queued} />
+      </ScrollPage>
+    </ScreenFrame>
+  );
+}

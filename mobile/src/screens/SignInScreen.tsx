@@ -1,0 +1,134 @@
+import { SECOND } from '@askyonder/core';
+import { normalizePhone } from '@askyonder/core/phone';
+import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js/min';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Wordmark } from '../components/account/Wordmark';
+import { AppText } from '../components/common/AppText';
+import { BottomBar } from '../components/common/BottomBar';
+import { DirectionView } from '../components/common/DirectionView';
+import { ErrorText } from '../components/common/ErrorText';
+import { IconButton } from '../components/common/IconButton';
+import { Clock, Globe, Info, Languages } from '../components/common/icons';
+import { Notice } from '../components/common/Notice';
+import { PickerField } from '../components/common/PickerField';
+import { PillButton } from '../components/common/PillButton';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { ScrollPage } from '../components/common/ScrollPage';
+import { TextBox } from '../components/common/TextBox';
+import { useAction } from '../hooks/useAction';
+import { countryName } from '../i18n/countries';
+import { useLanguage } from '../i18n/useLanguage';
+import { toApiError, type ApiError } from '../lib/apiError';
+import { useRequestCodeMutation } from '../lib/auth';
+import type { ScreenProps } from '../navigation/routes';
+import { useDevice } from '../store/hooks';
+import { useSignInExpired } from '../store/session';
+import { layout } from '../styles/layout';
+
+const INVALID_PHONE: ApiError = { code: 'invalid_phone' };
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const expired = useSignInExpired();
+  const region = useDevice().system.region() ?? '';
+  const [requestCode] = useRequestCodeMutation();
+  const [number, setNumber] = useState('');
+  const country = route.params?.country ?? (isSupportedCountry(region) ? region : 'US');
+  const callingCode = getCountryCallingCode(country);
+
+  const send = useAction(async () => {
+    const phone = normalizePhone(callingCode, number);
+    if (!phone) throw INVALID_PHONE;
+    const request = { country_code: callingCode, number, language };
+    const { error } = await requestCode(request);
+    const failure = error && toApiError(error);
+    // The code screen counts a lock down.
+    if (failure && failure.code !== 'locked_out') throw failure;
+    navigation.navigate('Code', {
+      request,
+      e164: phone.e164,
+      lockedUntil: failure && Date.now() + (failure.retryAfterSeconds ?? 0) * SECOND,
+    });
+  });
+  const unreachable = send.failure?.code === 'offline' || send.failure?.status === 503;
+
+  return (
+    <ScreenFrame
+      name="signin"
+      kind="first"
+      actions={
+        <>
+          <IconButton
+            icon={Languages}
+            color="link"
+            label={t('settings.language')}
+            onPress={() => navigation.navigate('Language')}
+            testID="signin-language-button"
+          />
+          <IconButton
+            icon={Info}
+            color="link"
+            label={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+            testID="signin-about-button"
+          />
+        </>
+      }
+    >
+      <ScrollPage>
+        <Wordmark />
+        {expired && (
+          <Notice testID="signin-expired-notice" icon={Clock} message={t('errors.signed_out')} />
+        )}
+      </ScrollPage>
+      <BottomBar seamless>
+        <PickerField
+          label={t('signIn.country')}
+          icon={Globe}
+          value={countryName(country, language)}
+          onPress={() => navigation.navigate('Country')}
+          testID="signin-country"
+        />
+        <View style={styles.field}>
+          <AppText variant="label">{t('signIn.number')}</AppText>
+          <DirectionView direction="ltr" style={layout.row}>
+            <AppText variant="strong" testID="signin-code-text">
+              +{callingCode}
+            </AppText>
+            <TextBox
+              label={t('signIn.number')}
+              value={number}
+              onChangeText={setNumber}
+              onSubmitEditing={() => void send.run()}
+              inputMode="tel"
+              autoComplete="tel"
+              maxLength={50}
+              invalid={send.failure?.code === 'invalid_phone'}
+              style={styles.number}
+              testID="signin-number-input"
+            />
+          </DirectionView>
+          {send.error ? (
+            <ErrorText message={send.error} testID="signin-error" />
+          ) : (
+            <AppText variant="meta">{t('signIn.privacy')}</AppText>
+          )}
+        </View>
+        <PillButton
+          label={unreachable ? t('common.retry') : t('signIn.send')}
+          busy={send.busy}
+          onPress={send.run}
+          testID="signin-send-button"
+        />
+      </BottomBar>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6, marginVertical: 6 },
+  number: { flex: 1, textAlign: 'left', writingDirection: 'ltr' },
+});
