@@ -15,9 +15,12 @@ const indexOf = (features: StreetsFeature[]) =>
 let city: GeoJSONVT | undefined;
 let world: GeoJSONVT | undefined;
 
+/** Takes a second or two, which the first tile would otherwise wait for. */
+export const prepareTiles = () => (city ??= indexOf(cityFeatures()));
+
 /** Stands in for Mapbox: a vector tile in the Streets v8 layout, with Montevideo in full detail. */
 export function streetTile(z: number, x: number, y: number): Uint8Array {
-  const indexes = [(city ??= indexOf(cityFeatures()))];
+  const indexes = [prepareTiles()];
   if (!isCityTile(z, x, y)) indexes.push((world ??= indexOf(worldFeatures())));
 
   const layers: Record<string, GeoJSONVTTile> = {};

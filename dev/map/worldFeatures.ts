@@ -28,7 +28,7 @@ function country({ geometry, properties: { name } }: Countries['features'][numbe
     rings => polygon(rings.map(unwrap)),
   );
   const mainland = parts.reduce((largest, part) => (area(part) > area(largest) ? part : largest));
-  const [lon, lat] = polylabel(mainland.coordinates, 0.5);
+  const [lon, lat] = polylabel(mainland.coordinates as [number, number][][], 0.5);
   const symbolrank = Math.max(1, Math.round(44 - Math.log2(area(mainland))));
   return [
     // Streets has no land layer, but whatever it classes as a pier is drawn as land over water.

@@ -20,8 +20,13 @@ export interface TextMessage {
 const CODE = new RegExp(`(?<!\\d)\\d{${SIGN_IN.codeDigits}}(?!\\d)`);
 const digitsOf = (text: string) => text.replace(/@.*|\D/g, '');
 
+interface InboxOptions {
+  port?: number;
+  onText?(text: TextMessage): void;
+}
+
 /** Stands in for the mail relay and its email-to-SMS gateway: real SMTP, on loopback. */
-export async function startSmsInbox({ port = 0 } = {}) {
+export async function startSmsInbox({ port = 0, onText }: InboxOptions = {}) {
   const messages: TextMessage[] = [];
   const handedOut = new Set<TextMessage>();
   const arrivals = new EventEmitter().setMaxListeners(0);
@@ -29,7 +34,7 @@ export async function startSmsInbox({ port = 0 } = {}) {
   async function receive(raw: Buffer, recipients: string[]) {
     const { subject = '', text = '' } = await PostalMime.parse(raw);
     for (const to of recipients) {
-      messages.push({
+      const message = {
         id: messages.length + 1,
         to,
         digits: digitsOf(to),
@@ -37,7 +42,9 @@ export async function startSmsInbox({ port = 0 } = {}) {
         text: text.trim(),
         code: CODE.exec(`${text} ${subject}`)?.[0] ?? null,
         receivedAt: new Date().toISOString(),
-      });
+      };
+      messages.push(message);
+      onText?.(message);
     }
     arrivals.emit('message');
   }

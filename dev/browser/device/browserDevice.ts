@@ -1,0 +1,41 @@
+import { images } from '@askyonder/mobile/src/device/images';
+import type { Device } from '@askyonder/mobile/src/device/types';
+import { launchLink } from '../simulator/thisPhone';
+import { banners, openedLink, showBanner } from '../system/notificationTray';
+import { BrowserCamera } from './BrowserCamera';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserMap } from './BrowserMap';
+import { location } from './location';
+import { network } from './network';
+import { permissionGate } from './permissions';
+import { files, secrets, storage } from './stores';
+import { system } from './system';
+
+/** A browser has no notification channels, and never wakes a closed tab. */
+const notInABrowser = async () => {};
+
+export const browserDevice: Device = {
+  serverUrl: window.location.origin,
+  MapView: BrowserMap,
+  CameraView: BrowserCamera,
+  DateTimePicker: BrowserDateTimePicker,
+  camera: permissionGate('camera'),
+  storage,
+  secrets,
+  location,
+  notifications: {
+    ...permissionGate('notifications'),
+    nameChannels: notInABrowser,
+    show: async notification => showBanner(notification),
+    clearAll: async () => banners.set([]),
+  },
+  links: {
+    initial: async () => launchLink,
+    watch: onLink => openedLink.subscribe(link => onLink(link)),
+  },
+  images,
+  files,
+  network,
+  backgroundTask: { schedule: notInABrowser, cancel: notInABrowser },
+  system,
+};

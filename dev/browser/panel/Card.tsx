@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+export const Card = ({ title, children }: { title: string; children: ReactNode }) => (
+  <section className="card" aria-label={title}>
+    <h2>{title}</h2>
+    {children}
+  </section>
+);

@@ -1,0 +1,24 @@
+import { Router } from 'express';
+import type { Pool } from 'pg';
+import { searchPlaces } from '../demo/places';
+import { streetTile } from '../map/tiles';
+import type { SmsInbox } from './smsInbox';
+
+const PLACES_OFFERED = 6;
+
+/** What the map and the panel read. None of it is part of the product's API. */
+export const devRoutes = (inbox: SmsInbox, database: () => Pool) =>
+  Router()
+    .get(/^\/tiles\/(\d|1[0-6])\/(\d{1,5})\/(\d{1,5})\.mvt$/, ({ params }, response) => {
+      const tile = streetTile(Number(params[0]), Number(params[1]), Number(params[2]));
+      response
+        .type('application/vnd.mapbox-vector-tile')
+        // The page may be open as 127.0.0.1 while the tiles are addressed to localhost.
+        .set({ 'Access-Control-Allow-Origin': '*', 'Cache-Control': 'max-age=3600' })
+        .end(tile);
+    })
+    .get('/texts', (_, response) => response.json(inbox.messages()))
+    .get('/places', async ({ query }, response) => {
+      const places = await searchPlaces(database(), String(query.q ?? ''));
+      response.json(places.slice(0, PLACES_OFFERED));
+    });

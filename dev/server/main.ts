@@ -1,0 +1,56 @@
+import { migrate } from '@askyonder/server/migrate';
+import { SetupError } from '@askyonder/server/setupError';
+import { program } from 'commander';
+import { join } from 'node:path';
+import { createServer as createViteServer, mergeConfig } from 'vite';
+import { loadDemo } from '../demo/loadDemo';
+import { loadPlaces } from '../demo/places';
+import { prepareTiles } from '../map/tiles';
+import viteConfig from '../vite.config';
+import { DEV_PORT } from './address';
+import { DATA_DIR, openDevStorage } from './devStorage';
+import { runCommand } from './runCommand';
+import { claimAddress, startSite } from './site';
+
+const { empty, reset } = program
+  .name('npm run dev --')
+  .description('Runs the server, the demo city and the app in a browser.')
+  .option('--empty', 'start with no posts or accounts, in a database apart from the usual one')
+  .option('--reset', 'forget everything posted so far, and start again from the demo data')
+  .parse()
+  .opts<{ empty?: true; reset?: true }>();
+
+const stopRequested = () =>
+  new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+
+await runCommand(async () => {
+  if (Number.isNaN(DEV_PORT)) throw new SetupError('PORT must be a number, such as 4600.');
+  const address = await claimAddress(DEV_PORT);
+  const storage = await openDevStorage(empty ? 'empty' : 'demo', { wipe: empty ?? reset });
+  await migrate(storage.databaseUrl);
+
+  console.log('Preparing Montevideo…');
+  const vite = await createViteServer(
+    mergeConfig(viteConfig, {
+      configFile: false,
+      cacheDir: join(DATA_DIR, 'node_modules/.vite'),
+      server: { middlewareMode: true, ws: { server: address.http } },
+    }),
+  );
+  await loadPlaces(storage.databaseUrl);
+  if (!empty) await loadDemo(storage);
+  prepareTiles();
+
+  const site = await startSite({
+    address,
+    storage,
+    pages: vite.middlewares,
+    onText: ({ digits, text }) => console.log(`Text to +${digits}: ${text}`),
+  });
+  const stopped = stopRequested();
+  console.log(`\nAskYonder is running at ${site.url}\nPress Ctrl-C to stop it.\n`);
+
+  await stopped;
+  await Promise.all([site.close(), vite.close()]);
+  process.exit(0);
+});
