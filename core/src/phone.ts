@@ -1,4 +1,5 @@
 import parsePhoneNumber from 'libphonenumber-js/min';
+import metadata from 'libphonenumber-js/min/metadata';
 import { toAsciiDigits } from './text';
 
 export interface PhoneNumber {
@@ -21,10 +22,10 @@ function mobileForm(callingCode: string, national: string) {
 /** The one form of a phone's number, however it was typed. Null when it cannot be a number. */
 export function normalizePhone(countryCode: string, number: string): PhoneNumber | null {
   const code = /^(?:\+|00)?\s*(\d{1,3})$/.exec(asDialled(countryCode))?.[1];
-  // The parser throws on a calling code that it does not know.
-  if (!code || parsePhoneNumber(`+${code}22`)?.countryCallingCode !== code) return null;
+  const country = code && metadata.country_calling_codes[code]?.[0];
+  if (!country) return null;
 
-  const typed = parsePhoneNumber(asDialled(number), { defaultCallingCode: code });
+  const typed = parsePhoneNumber(asDialled(number), country);
   if (!typed || typed.ext) return null;
 
   const callingCode = typed.countryCallingCode;

@@ -16,6 +16,8 @@ const TABS = [
   { route: 'Profile', key: 'profile', icon: UserRound },
 ] as const;
 
+const colorOf = (selected: boolean) => (selected ? 'link' : 'placeholder');
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, key, icon }) => {
         const selected = state.routeNames[state.index] === route;
-        const color = selected ? 'link' : 'placeholder';
+        const color = colorOf(selected);
         const unread = route === 'Activity' ? unreadCount : 0;
         return (
           <Tappable
