@@ -22,24 +22,27 @@ const toStop = ({ center, zoom }: MapCamera) => ({ center: toLngLat(center), zoo
 export function PhoneMap({ ref, interactive, onPress, onLongPress, ...props }: MapViewProps) {
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
+  // The native camera joins the map only once a style has loaded. Until then it shows the world.
+  const hasCamera = useRef(false);
   const earlyMove = useRef<MapCamera>(null);
   const [initialView] = useState(() => toStop(props.initialCamera));
   const [stylesLoaded, setStylesLoaded] = useState(0);
 
   useImperativeHandle(ref, () => ({
     moveTo(target, duration) {
-      // The native camera joins the map only once a style has loaded.
-      if (stylesLoaded === 0) earlyMove.current = target;
+      if (!hasCamera.current) earlyMove.current = target;
       else if (duration === 0) camera.current?.jumpTo(toStop(target));
       else camera.current?.easeTo({ ...toStop(target), duration });
     },
   }));
 
   function report({ center, zoom, bounds }: ViewState) {
+    if (!hasCamera.current) return;
     props.onViewportChange?.({ center: toPoint(center), zoom, bbox: wrapBox(bounds) });
   }
 
   function onStyleLoaded() {
+    hasCamera.current = true;
     setStylesLoaded(count => count + 1);
     if (earlyMove.current) camera.current?.jumpTo(toStop(earlyMove.current));
     earlyMove.current = null;

@@ -5,6 +5,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
+import escape from 'lodash/escape';
 import { Platform } from 'react-native';
 import type { NotificationTaps, Tap } from './links';
 import { notificationGate } from './permissions';
@@ -18,10 +19,7 @@ export const ANDROID_APPEARANCE = {
 };
 
 /** On Android, notifee reads titles and bodies as HTML. */
-const asText = (text: string) =>
-  Platform.OS === 'android'
-    ? text.replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`).replace(/\n/g, '<br>')
-    : text;
+const asText = (text: string) => (Platform.OS === 'android' ? escape(text) : text);
 
 export const notifications: Notifier = {
   ...notificationGate,
