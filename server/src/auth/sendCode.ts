@@ -7,10 +7,11 @@ import type { LimitName } from '../limits/table';
 import type { Mailer } from '../mailer';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
+import { hashPhone } from './codes';
 import { textMessage } from './textMessage';
 
 export interface SendCodeParts {
-  settings: Pick<Settings, 'sms' | 'limits'>;
+  settings: Pick<Settings, 'sms' | 'limits' | 'phoneHashSecret'>;
   limiter: Limiter;
   mailer: Mailer;
   logger: Logger;
@@ -35,7 +36,8 @@ export async function sendCode(
   const message = translatorFor(to.language)('sms.code', { code });
   const cap = settings.limits.codesOverall.max;
 
-  await within('codesPerNumber', to.phoneHash, () =>
+  // Hashed again, because the count outlives an account's deletion and its hash must not.
+  await within('codesPerNumber', hashPhone(settings.phoneHashSecret, to.phoneHash), () =>
     within('codesOverall', 'everyone', async used => {
       if (used === cap || used === Math.ceil(cap * NEAR_THE_CAP)) {
         logger.warn({ used, cap }, 'Texts are near or at SMS_DAILY_CAP. Past it, no code is sent.');

@@ -23,21 +23,41 @@ export const attachPhotos = (item: ItemType) => `photos AS (
   UPDATE photos SET owner_type = '${item}', owner_id = ${item}.id, position = ${POSITION}
   FROM ${item} WHERE ${OWN_PHOTOS} RETURNING photos.*)`;
 
+interface Owner {
+  type: ItemType;
+  id: string;
+}
+const OWNED = '(owner_id = $id AND owner_type = $type)';
+
+const selectKeys = statement<{ keys: string[] }>(`
+  SELECT ARRAY(
+    SELECT object_key FROM photos WHERE ${OWNED} AND position IS NOT NULL ORDER BY position) AS keys`);
+
+export const photoKeysOf = async (db: Queryable, owner: Owner) =>
+  (await selectKeys.one(db, owner)).keys;
+
 const rearrange = statement<{ position: number | null }>(`
   UPDATE photos SET owner_type = $type, owner_id = $id, position = ${POSITION}
-  WHERE (owner_id = $id AND owner_type = $type) OR (${OWN_PHOTOS} AND owner_id IS NULL)
+  WHERE ${OWNED} OR (${OWN_PHOTOS} AND owner_id IS NULL)
   RETURNING position`);
 
-/** Makes `photos` the item's photos. Call it in a transaction, which a refusal rolls back. */
-export async function replacePhotos(
-  db: Queryable,
-  change: { userId: string; type: ItemType; id: string; photos: string[] },
-) {
-  const shown = (await rearrange.all(db, change)).filter(({ position }) => position !== null);
-  if (shown.length < change.photos.length) {
+/** Call it in a transaction, which a refusal rolls back. */
+export async function replacePhotos(db: Queryable, owner: Owner & Caller, photos: string[]) {
+  const rows = await rearrange.all(db, { ...owner, photos });
+  if (rows.filter(({ position }) => position !== null).length < photos.length) {
     throw new Refusal('photo_unavailable', { field: 'photos' });
   }
 }
+
+const clearPositions = statement(`
+  UPDATE photos SET position = NULL
+  WHERE (owner_type = $type AND owner_id = ANY ($ids))
+    OR ($type = 'post' AND owner_type = 'answer'
+      AND owner_id = ANY (ARRAY(SELECT id FROM answers WHERE post_id = ANY ($ids))))`);
+
+/** Leaves the photos of these items, and of the answers under them, to the sweep. */
+export const releasePhotos = (db: Queryable, type: ItemType, ids: string[]) =>
+  clearPositions.run(db, { type, ids });
 
 const insertPhoto = statement(`
   INSERT INTO photos (object_key, uploader_id, width, height, captured_live, created_at)

@@ -1,8 +1,15 @@
+import { accountRoutes } from './account';
+import { answerRoutes } from './answers';
+import { blockRoutes } from './blocks';
+import { followRoutes } from './follows';
 import { mapRoutes } from './map';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
+import { postChangeRoutes } from './postChanges';
+import { postListRoutes } from './postLists';
 import { postRoutes } from './posts';
 import { profileRoutes } from './profile';
+import { reportRoutes } from './reports';
 import { serviceRoutes } from './service';
 import { signInRoutes } from './signIn';
 
@@ -11,8 +18,15 @@ export const ROUTES = [
   ...mapRoutes,
   ...postRoutes,
   ...placeRoutes,
+  ...postListRoutes,
+  ...answerRoutes,
   ...photoRoutes,
   ...profileRoutes,
+  ...postChangeRoutes,
+  ...followRoutes,
+  ...blockRoutes,
+  ...reportRoutes,
+  ...accountRoutes,
   ...signInRoutes,
   ...serviceRoutes,
 ];

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import type { Queries } from '../db/queries';
+import { route } from '../http/route';
+import type { Announcer } from '../realtime/announcer';
+
+interface Parts extends Pick<Queries, 'accounts'> {
+  announcer: Pick<Announcer, 'announce' | 'disconnectUser'>;
+}
+
+export const accountRoutes = [
+  route({
+    method: 'get',
+    path: '/me/export',
+    summary: 'Download everything held about you',
+    access: 'signed-in',
+    reply: z.record(z.string(), z.unknown()),
+    limit: 'export',
+    handle: ({ caller }, { accounts }: Parts) => accounts.export(caller),
+  }),
+
+  route({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete your account',
+    access: 'signed-in',
+    query: z.object({
+      content: z.stringbool().default(false).describe('Delete your posts, answers and photos too'),
+    }),
+    async handle({ caller, query }, { accounts, announcer }: Parts) {
+      const deletedContent = await accounts.delete(caller, query);
+      announcer.disconnectUser(caller.userId);
+      for (const address of deletedContent) announcer.announce('post:changed', address);
+    },
+  }),
+];

@@ -1,0 +1,38 @@
+import { authorSchema, listOf, pageQuerySchema } from '@askyonder/core';
+import type { Queries } from '../db/queries';
+import { idParams, route } from '../http/route';
+import type { Announcer } from '../realtime/announcer';
+import { found, Refusal } from '../refusal';
+
+interface Parts extends Pick<Queries, 'blocks'> {
+  announcer: Pick<Announcer, 'resyncUser'>;
+}
+
+const change = (method: 'put' | 'delete', action: 'add' | 'remove', summary: string) =>
+  route({
+    method,
+    path: '/users/:id/block',
+    summary,
+    access: 'signed-in',
+    params: idParams,
+    limit: 'account',
+    async handle({ caller, params }, { blocks, announcer }: Parts) {
+      if (params.id === caller.userId) throw new Refusal('own_item');
+      const { changed } = found(await blocks[action](caller, params.id));
+      if (changed) [caller.userId, params.id].forEach(announcer.resyncUser);
+    },
+  });
+
+export const blockRoutes = [
+  change('put', 'add', 'Block a user, so that neither of you sees or hears of the other'),
+  change('delete', 'remove', 'Unblock a user'),
+  route({
+    method: 'get',
+    path: '/me/blocks',
+    summary: 'List the users you have blocked',
+    access: 'signed-in',
+    query: pageQuerySchema,
+    reply: listOf(authorSchema),
+    handle: ({ caller, query }, { blocks }: Parts) => blocks.list(caller, query.cursor),
+  }),
+];
