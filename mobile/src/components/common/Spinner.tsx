@@ -7,6 +7,7 @@ export function Spinner() {
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
+      testID="spinner"
       size="large"
       color={useColors().link}
       style={styles.spinner}

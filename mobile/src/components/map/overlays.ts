@@ -1,4 +1,5 @@
 import { wrapLongitude, type Cluster, type Point } from '@askyonder/core';
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 import type { Feature, Geometry } from 'geojson';
 import type { ColorScheme, MapOverlay, OverlayLayer } from '../../device/viewTypes';
 import { MAP_FONT } from '../../styles/streetMap';
@@ -30,9 +31,9 @@ const PIN_LAYOUT = {
   'icon-allow-overlap': true,
 } as const;
 
-const countLayout = (size: number) => ({
-  'text-field': '{label}',
-  'text-font': [...MAP_FONT],
+const countLayout = (size: number): SymbolLayerSpecification['layout'] => ({
+  'text-field': ['get', 'label'],
+  'text-font': ['literal', MAP_FONT],
   'text-size': size,
   'text-allow-overlap': true,
 });
