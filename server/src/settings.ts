@@ -12,7 +12,13 @@ const commaSeparated = z.string().transform(text => text.split(',').map(part => 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' });
 
 export const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: z
+    .string()
+    // A Unix socket's address may have a user and no host, which pg accepts.
+    .refine(
+      url => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/')),
+      'must look like postgres://user:password@localhost:5432/askyonder, with the password percent-encoded',
+    ),
   DATABASE_POOL_SIZE: wholeNumber(2).default(10),
   JWT_SECRET: secret,
   PHONE_HASH_SECRET: secret,

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { placeRoom } from '@askyonder/core';
+import { beforeEach, expect, test } from 'vitest';
+import { LIMITS, SIZE_LIMITS } from '../src/limits/table';
+import { ROUTES } from '../src/routes';
+import { apiClient, atOnce, outcome } from './support/client';
+import { useTestServer, type Person } from './support/testServer';
+
+const app = useTestServer({ limits: { search: 3, socketJoin: 2, socketConnect: 2 } });
+let ana: Person, ben: Person;
+
+beforeEach(async () => {
+  [ana, ben] = await app.people(2);
+});
+
+test('every write has a limit, except the two that end the sign-in they need', () => {
+  const unlimited = ROUTES.filter(route => route.method !== 'get' && !route.limit);
+  expect(unlimited.map(route => `${route.method} ${route.path}`).sort()).toEqual([
+    'delete /me',
+    'post /auth/sign-out',
+  ]);
+});
+
+test('the documented table has every limit', async () => {
+  const page = await readFile(new URL('../../docs/limits.md', import.meta.url), 'utf8');
+  for (const [name, { max }] of Object.entries(LIMITS)) {
+    expect(page).toMatch(new RegExp(`\`${name}\` +\\| ${max.toLocaleString('en')} `));
+  }
+});
+
+test('a limit holds across two servers, for one person, until its window ends', async () => {
+  const { max, windowMs } = LIMITS.post;
+  const { url } = await app.startAnother();
+  const clients = [ana, apiClient(() => url, ana.token)];
+  const place = await ana.addPlace();
+  const post = by =>
+    by.post('/posts', {
+      id: randomUUID(),
+      place_id: place.id,
+      kind: 'question',
+      quick_question: 'line',
+    });
+
+  expect(await atOnce(max + 5, index => post(clients[index % 2]))).toEqual({
+    201: max,
+    rate_limited: 5,
+  });
+  expect(await outcome(post(ben))).toBe(201);
+  app.clock.advance(windowMs - 1500);
+  expect((await post(ana)).headers.get('retry-after')).toBe('2');
+  app.clock.advance(1500);
+  expect(await outcome(post(ana))).toBe(201);
+});
+
+test('searches, socket connections and joins are limited', async () => {
+  expect(await atOnce(4, () => ana.get('/places?q=a'))).toEqual({ 200: 3, rate_limited: 1 });
+  const [{ join }] = [await ana.connect(), await ana.connect()];
+  await expect(ana.connect()).rejects.toThrow('rate_limited');
+  expect(await Promise.all([1, 2, 3].map(() => join(placeRoom(randomUUID()))))).toMatchObject([
+    { ok: true },
+    { ok: true },
+    { error: { code: 'rate_limited' } },
+  ]);
+});
+
+test('JSON that is too large or too deep is refused', async () => {
+  const sized = bytes => outcome(ana.patch('/me', '{}'.padEnd(bytes)));
+  expect(await sized(SIZE_LIMITS.jsonBytes)).toBe(200);
+  expect(await sized(SIZE_LIMITS.jsonBytes + 1)).toBe('request_too_large');
+
+  const nested = depth =>
+    outcome(ana.patch('/me', `${'{"a":'.repeat(depth)}1${'}'.repeat(depth)}`));
+  expect(await nested(SIZE_LIMITS.jsonDepth)).toBe(200);
+  expect(await nested(SIZE_LIMITS.jsonDepth + 1)).toBe('invalid_request');
+  expect(await nested(15_000)).toBe('invalid_request');
+});

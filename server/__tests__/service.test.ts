@@ -1,0 +1,64 @@
+import { adminUrl } from '@askyonder/dev/database/index';
+import { expect, test } from 'vitest';
+import { withConnection } from '../src/db/pool';
+import { ok, outcome } from './support/client';
+import { HOME } from './support/person';
+import { useTestServer } from './support/testServer';
+
+const app = useTestServer({ env: { METRICS_PORT: '0' } });
+
+test("the config gives Mapbox's tiles with their credits, and the home city", async () => {
+  const config = await ok(app.nobody.get('/config'));
+  expect(config).toMatchObject({ home_city: HOME, mapbox_logo: true });
+  expect(config.tile_url).toMatch(
+    /mapbox-streets-v8\/\{z\}\/\{x\}\/\{y\}\.mvt\?access_token=pk\.test$/,
+  );
+  expect(config.attribution.map(({ text }) => text)).toEqual([
+    '© Mapbox',
+    '© OpenStreetMap',
+    'Improve this map',
+  ]);
+});
+
+test('glyphs are served, empty for a range that the font lacks', async () => {
+  const glyphs = range => app.nobody.get(`/glyphs/Noto%20Sans%20Regular/${range}.pbf`);
+  expect((await glyphs('0-255')).bytes.length).toBeGreaterThan(10_000);
+  expect(await glyphs('19968-20223')).toMatchObject({ status: 200, bytes: Buffer.alloc(0) });
+  for (const range of ['1-256', '0-511', '..%2F0-255']) {
+    expect(await outcome(glyphs(range))).toBe('invalid_request');
+  }
+});
+
+test('a reply has security headers, and an id that is in the log', async () => {
+  const { headers, outcome } = await app.nobody.get('/nowhere');
+  expect(outcome).toBe('not_found');
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+  expect(headers.has('x-powered-by')).toBe(false);
+  await expect.poll(() => app.logs.join()).toContain(headers.get('x-request-id'));
+});
+
+test('metrics are on a loopback port of their own', async () => {
+  await app.nobody.get('/health');
+  const { metricsUrl } = app.server();
+  expect(new URL(metricsUrl).hostname).toBe('127.0.0.1');
+  expect(await (await fetch(metricsUrl)).text()).toContain(
+    'http_request_duration_seconds_count{method="GET",route="/health",status="200"} 1',
+  );
+  expect(await outcome(app.nobody.get('/metrics'))).toBe('not_found');
+});
+
+test('without its database the server answers 503, signs nobody out, and recovers', async () => {
+  const ana = await app.signIn();
+  const [{ name }] = await app.sql('SELECT current_database() AS name');
+  const both = () => Promise.all([app.nobody.get('/health'), ana.get('/me')].map(outcome));
+
+  await withConnection(adminUrl, async admin => {
+    await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await admin.query('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [
+      name,
+    ]);
+    await expect.poll(both).toEqual(['unavailable', 'unavailable']);
+    await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  });
+  await expect.poll(both).toEqual([200, 200]);
+});

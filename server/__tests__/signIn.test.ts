@@ -1,0 +1,154 @@
+import { DAY, HOUR, MINUTE } from '@askyonder/core';
+import jwt from 'jsonwebtoken';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { hashCode, hashPhone } from '../src/auth/codes';
+import { apiClient, atOnce, ok, outcome } from './support/client';
+import { useTestServer } from './support/testServer';
+
+const app = useTestServer();
+let number: string;
+
+beforeEach(() => {
+  number = app.newNumber();
+});
+
+const request = () => app.nobody.post('/auth/request-code', { country_code: '44', number });
+const verify = code => app.nobody.post('/auth/verify', { country_code: '44', number, code });
+const otherThan = code => (code === '000000' ? '111111' : '000000');
+const readMe = token => outcome(apiClient(() => app.server().url, token).get('/me'));
+
+async function receiveCode() {
+  await ok(request());
+  return app.inbox.waitForCode(`+44${number}`);
+}
+
+describe('a code', () => {
+  test('arrives through the gateway, starts an account, and works once', async () => {
+    const code = await receiveCode();
+    expect(app.inbox.messages().at(-1).to).toBe(`44${number}@sms.example.org`);
+    const { token, user } = await ok(verify(code));
+    expect(user).toMatchObject({ display_name: null, level: 'newcomer', reputation_points: 0 });
+    expect(jwt.decode(token)).toMatchObject({ sub: user.id });
+    expect(await outcome(verify(code))).toBe('wrong_code');
+  });
+
+  test.each([
+    [10 * MINUTE - 1, 200],
+    [10 * MINUTE, 'wrong_code'],
+  ])('after %i ms gives %s', async (wait, expected) => {
+    const code = await receiveCode();
+    app.clock.advance(wait);
+    expect(await outcome(verify(code))).toBe(expected);
+  });
+
+  test('keeps its leading zero, and may be typed in other digits', async () => {
+    await receiveCode();
+    const [secret, e164] = [app.settings.phoneHashSecret, `+44${number}`];
+    await app.sql('UPDATE sign_in_codes SET code_hash = $1 WHERE phone_hash = $2', [
+      hashCode(secret, e164, '012345'),
+      hashPhone(secret, e164),
+    ]);
+    expect(await outcome(verify('12345'))).toBe('wrong_code');
+    expect(await outcome(verify('٠١٢٣٤٥'))).toBe(200);
+  });
+
+  test('is sent five times an hour, and a refused request leaves the last one working', async () => {
+    expect(await atOnce(4, request)).toEqual({ 204: 4 });
+    const code = await receiveCode();
+    expect(await atOnce(3, request)).toEqual({ rate_limited: 3 });
+    expect(await outcome(verify(code))).toBe(200);
+    app.clock.advance(HOUR);
+    expect(await outcome(request())).toBe(204);
+  });
+});
+
+test.each([
+  ['44', '+447400123456', ['07400 123456', '+44 (0)7400-123456', '07400\u200e 123456']],
+  ['54', '+5491123456789', ['11 2345-6789', '9 11 2345 6789']],
+  ['52', '+525512345678', ['1 55 1234 5678', '55 1234 5678']],
+  ['20', '+201001234567', ['٠١٠٠١٢٣٤٥٦٧', '1001234567']],
+])('under %s, %s is one account however it is typed', async (country_code, e164, forms) => {
+  const ids = new Set();
+  for (const typed of forms) {
+    const phone = { country_code, number: typed };
+    await ok(app.nobody.post('/auth/request-code', phone));
+    const code = await app.inbox.waitForCode(e164);
+    ids.add((await ok(app.nobody.post('/auth/verify', { ...phone, code }))).user.id);
+  }
+  expect(ids.size).toBe(1);
+});
+
+test('what cannot be a number is refused', async () => {
+  number = '123';
+  expect(await outcome(request())).toBe('invalid_phone');
+});
+
+describe('wrong codes', () => {
+  test('the fifth locks the number for ten minutes, whatever is resent', async () => {
+    const signedIn = await app.signIn('Ana', number);
+    const first = await receiveCode();
+    expect(await atOnce(4, () => verify(otherThan(first)))).toEqual({ wrong_code: 4 });
+    const second = await receiveCode();
+    const fifth = await verify(otherThan(second));
+    expect([fifth.status, fifth.headers.get('retry-after')]).toEqual([429, '600']);
+
+    app.clock.advance(10 * MINUTE - 1);
+    expect(await outcome(verify(second))).toBe('locked_out');
+    expect(await outcome(request())).toBe('locked_out');
+    expect(await readMe(signedIn.token)).toBe(200);
+    app.clock.advance(1);
+    expect(await outcome(verify(await receiveCode()))).toBe(200);
+  });
+
+  test('twenty at once get five tries', async () => {
+    const wrong = otherThan(await receiveCode());
+    expect(await atOnce(20, () => verify(wrong))).toEqual({ wrong_code: 4, locked_out: 16 });
+  });
+});
+
+describe('a sign-in', () => {
+  test('lasts 90 days, and renewing gives 90 more', async () => {
+    const ana = await app.signIn();
+    app.clock.advance(90 * DAY - 1000);
+    const renewed = await ok(ana.post('/auth/refresh'));
+    expect(await readMe(ana.token)).toBe(200);
+    app.clock.advance(1000);
+    expect(await readMe(ana.token)).toBe('signed_out');
+    app.clock.advance(89 * DAY);
+    expect(await readMe(renewed.token)).toBe(200);
+  });
+
+  test('ends at sign-out with its sockets, and leaves other phones alone', async () => {
+    const [phone, tablet] = [await app.signIn('Ana', number), await app.signIn('Ana', number)];
+    const [onPhone, onTablet] = [await phone.connect(), await tablet.connect()];
+    await ok(phone.post('/auth/sign-out'));
+
+    expect(await Promise.all([phone.token, tablet.token].map(readMe))).toEqual(['signed_out', 200]);
+    await expect.poll(() => onPhone.socket.connected).toBe(false);
+    await expect(phone.connect()).rejects.toThrow('signed_out');
+    expect(onTablet.socket.connected).toBe(true);
+  });
+
+  test("needs a token signed with the server's secret", async () => {
+    const claims = jwt.decode((await app.signIn()).token);
+    for (const token of [
+      jwt.sign(claims, 'other'),
+      jwt.sign(claims, null, { algorithm: 'none' }),
+    ]) {
+      expect(await readMe(token)).toBe('signed_out');
+    }
+  });
+
+  test('is refused to a banned number, even after its account is deleted', async () => {
+    const ana = await app.signIn('Ana', number);
+    await app.sql(
+      'INSERT INTO bans (phone_hash, user_id, created_at) SELECT phone_hash, id, now() FROM users WHERE id = $1',
+      [ana.id],
+    );
+    await app.sql(
+      'UPDATE users SET deleted = true, phone_hash = NULL, display_name = NULL WHERE id = $1',
+      [ana.id],
+    );
+    expect(await outcome(verify(await receiveCode()))).toBe('banned');
+  });
+});
