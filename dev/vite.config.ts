@@ -14,6 +14,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 /** This file imports types as if they were values, which only Babel forgives. */
 const expoTypeImports: Plugin = {
   name: 'expo-type-imports',
+  enforce: 'pre',
   transform: {
     filter: { id: /expo-modules-core\/src\/ts-declarations\/global\.ts/ },
     handler: code => ({ code: code.replaceAll('import {', 'import type {'), map: null }),
@@ -67,6 +68,10 @@ export default defineConfig({
     reportCompressedSize: false,
     // Lowering `light-dark()` would stop a dialog from choosing its own scheme.
     cssTarget: 'chrome123',
-    rolldownOptions: { input: pages.map(page => join(root, page)), moduleTypes },
+    rolldownOptions: {
+      input: pages.map(page => join(root, page)),
+      moduleTypes,
+      checks: { eval: false, pluginTimings: false },
+    },
   },
 });

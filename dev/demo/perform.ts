@@ -5,7 +5,6 @@ import type { Scene } from '../scenes/streetScene';
 import { signIn, type Account } from '../server/apiClient';
 import { startBackend } from '../server/backend';
 import type { Storage } from '../server/environment';
-import { movableClock } from '../server/movableClock';
 import { startSmsInbox } from '../server/smsInbox';
 import { CAST, type Member, type Who } from './cast';
 import { findPlace } from './places';
@@ -67,8 +66,8 @@ async function performPost(post: DemoPost, { db, now, doer }: Stage) {
 
 /** Has the cast write these posts through a real server, so that they obey every rule. */
 export async function perform(posts: DemoPost[], storage: Storage, now: number) {
-  const clock = movableClock();
-  clock.set(now - ACCOUNT_AGE_MS);
+  let time = now - ACCOUNT_AGE_MS;
+  const clock = { now: () => time };
   const inbox = await startSmsInbox();
   const server = await startBackend({
     storage,
@@ -79,7 +78,7 @@ export async function perform(posts: DemoPost[], storage: Storage, now: number) 
   const accounts = {} as Record<Who, Account>;
 
   function doer(deed: Deed) {
-    clock.set(timeOf(deed, now));
+    time = timeOf(deed, now);
     return accounts[deed.by];
   }
 
