@@ -3,7 +3,6 @@ import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useNow } from '../hooks/useNow';
 import { mapApi } from '../lib/map';
 import { meApi, type Feed } from '../lib/me';
 import { usePagedList, type PagedList } from '../lib/pagedList';
@@ -20,8 +19,7 @@ import { useMapSearch } from './useMapSearch';
 
 /** The map's results as a list, newest first, led by the user's unsent posts. */
 export function useMapPosts(bbox?: BoundingBox): PagedList<Post> {
-  const now = useNow();
-  const { search, skip } = useMapSearch(bbox);
+  const { search, now, skip } = useMapSearch(bbox);
   const posts = useAppSelector(selectPublicPosts);
   const queued = useAppSelector(selectQueuedPosts);
   const saved = useMemo(() => newestFirst(postsMatching(posts, search, now)), [posts, search, now]);
@@ -36,8 +34,7 @@ export function useMapPosts(bbox?: BoundingBox): PagedList<Post> {
 
 /** Ongoing and upcoming events in the map's view, by start, whatever its filters say. */
 export function useEvents(): PagedList<Post> {
-  const now = useNow();
-  const { search, skip } = useMapSearch();
+  const { search, now, skip } = useMapSearch();
   const posts = useAppSelector(selectPublicPosts);
   const saved = useMemo(
     () =>

@@ -29,6 +29,6 @@ export const saveBehindPins =
     const expected = isComplete ? postsMatching(selectPublicPosts(state), search, now) : [];
     const ids = [...stale, ...differenceBy(expected, pins, 'id')].map(({ id }) => id);
     for (const batch of chunk(ids, MAX_UNCLUSTERED_PINS)) {
-      dispatch(postsApi.util.prefetch('postsByIds', batch, { force: true }));
+      void dispatch(postsApi.util.prefetch('postsByIds', batch, { force: true }));
     }
   };

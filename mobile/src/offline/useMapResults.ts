@@ -2,7 +2,6 @@ import { MINUTE, type Cluster, type MapReply, type Pin, type Post } from '@askyo
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 import { useEffect, useMemo } from 'react';
-import { useNow } from '../hooks/useNow';
 import { errorToShow } from '../lib/apiError';
 import { mapApi, type MapSearch } from '../lib/map';
 import { useIsOffline } from '../store/connection';
@@ -48,9 +47,8 @@ function provisionalReply(
 
 export function useMapResults() {
   const dispatch = useAppDispatch();
-  const now = useNow();
   const isOffline = useIsOffline();
-  const { search, zoom, skip } = useMapSearch();
+  const { search, now, zoom, skip } = useMapSearch();
   const { data, currentData, error, isFetching, fulfilledTimeStamp } = mapApi.useMapQuery(
     { ...search, zoom },
     { skip, pollingInterval: useAppSelector(selectIsInUse) ? AGEING_REFETCH_MS : 0 },

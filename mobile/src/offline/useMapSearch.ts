@@ -1,8 +1,12 @@
-import { cellRoomsCovering, WORLD } from '@askyonder/core';
+import { cellRoomsCovering, SECOND, WORLD } from '@askyonder/core';
 import { useMemo } from 'react';
+import { useNow } from '../hooks/useNow';
 import type { MapSearch } from '../lib/map';
 import { useRooms } from '../lib/rooms';
 import { useMapFilters, useViewport } from '../store/mapState';
+
+/** Time moves in steps, so that results keep their identity from one render to the next. */
+const TIME_STEP_MS = 10 * SECOND;
 
 /** The map's view and filters, or another box, whose changes are heard for as long as it is used. */
 export function useMapSearch(otherBox?: MapSearch['bbox']) {
@@ -11,5 +15,6 @@ export function useMapSearch(otherBox?: MapSearch['bbox']) {
   const bbox = otherBox ?? viewport?.bbox;
   useRooms(bbox ? cellRoomsCovering(bbox) : []);
   const search: MapSearch = useMemo(() => ({ ...filters, bbox: bbox ?? WORLD }), [filters, bbox]);
-  return { search, zoom: viewport?.zoom ?? 0, skip: !bbox };
+  const now = Math.floor(useNow() / TIME_STEP_MS) * TIME_STEP_MS;
+  return { search, now, zoom: viewport?.zoom ?? 0, skip: !bbox };
 }

@@ -38,7 +38,7 @@ export const createStore = (extra: ThunkExtra, preloadedState: Partial<RootState
         // These would walk every saved post on each keystroke.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware),
     // The default waits for an animation frame, and none comes while the app is off screen.
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });

@@ -1,4 +1,5 @@
 import type { Device } from '../device/types';
+import { api } from '../lib/api';
 import { configApi } from '../lib/config';
 import { runInBackground } from '../location/background';
 import { reportPosition } from '../location/reporter';
@@ -20,6 +21,8 @@ import type { Service } from './types';
 const followConfig: Service = ({ dispatch }) =>
   dispatch(configApi.endpoints.config.initiate()).unsubscribe;
 
+const cancelQueriesOnStop: Service = store => () => store.dispatch(api.util.resetApiState());
+
 const services = together(
   keepSaved,
   monitorPhone,
@@ -35,6 +38,7 @@ const services = together(
     reportPosition,
     runInBackground,
   ),
+  cancelQueriesOnStop,
 );
 
 /** A store holding what this phone has saved. Nothing runs until `start`, which returns a stop. */
