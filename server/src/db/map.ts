@@ -18,17 +18,12 @@ import { jsonStatement, statement, type Queryable } from './statement';
 import { isOpenQuestion, visibleTo } from './visibility';
 
 /**
- * A read of the posts in a view. The best plan depends on the view's size, so it is not prepared.
- * Only a view across 180° pays for a second box, which rules out reading the index alone.
+ * A read of the posts in a view, from the index alone at any size, so one prepared plan serves.
+ * Only a view across 180° pays for a second box, which makes PostgreSQL visit the table too.
  */
 function viewStatement<Value>(sql: (postsInView: string) => string) {
   const within = (boxes: string) =>
-    jsonStatement<Value>(
-      sql(`posts post WHERE ${boxes} AND post.on_map AND ${visibleTo('post')}`),
-      {
-        prepare: false,
-      },
-    );
+    jsonStatement<Value>(sql(`posts post WHERE ${boxes} AND post.on_map AND ${visibleTo('post')}`));
   const whole = within('post.spot <@ $box::box');
   const split = within('(post.spot <@ $box::box OR post.spot <@ $otherBox::box)');
   return (pool: Pool, bbox: BoundingBox, values: object) => {

@@ -38,6 +38,8 @@ const nearestWhere = (condition: string) =>
           ORDER BY geog <-> ST_MakePoint($lon, $lat)::geography LIMIT ${PAGE_SIZE}) place)`,
       next_cursor: 'NULL',
     }),
+    // A plan made without knowing the words sorts every match of a common one.
+    { prepare: false },
   );
 const selectNearest = nearestWhere('true');
 // The index cannot serve LIKE ALL, so it is given the most telling word on its own.
