@@ -1,0 +1,54 @@
+import type { Report, ReportedItem, Snapshot } from '../db/reportQueue';
+import type { UserRecord } from '../db/userRecords';
+import { facts, table } from './terminal';
+import { describeUser } from './users';
+
+const EXCERPT_LENGTH = 60;
+
+function excerpt({ title, body, quick_question, quick_answer, display_name, name }: Snapshot) {
+  const text = title || body || quick_question || quick_answer || display_name || name || '';
+  const characters = [...String(text)];
+  const cut = characters.length > EXCERPT_LENGTH;
+  return characters.slice(0, EXCERPT_LENGTH).join('') + (cut ? '…' : '');
+}
+
+export const describeQueue = (items: ReportedItem[]) =>
+  items.length === 0
+    ? 'No reports are waiting.'
+    : table(
+        ['Target', 'Type', 'State', 'Reporters', 'Reasons', 'Since', 'Reported text'],
+        items.map(item => [
+          item.target_id,
+          item.target_type,
+          item.visibility,
+          item.reporters,
+          item.reasons.join(', '),
+          item.first_reported_at,
+          excerpt(item.snapshot),
+        ]),
+      );
+
+interface Dossier extends ReportedItem {
+  reports: Report[];
+  author: UserRecord | null;
+  photo_files: string[];
+}
+
+const section = (title: string, text: string) => `${title}\n${text.replace(/^/gm, '  ')}`;
+
+export function describeDossier({ reports, author, photo_files, ...item }: Dossier) {
+  const versions = new Set(reports.map(({ snapshot }) => facts(snapshot)));
+  const rows = reports.map(each => [each.created_at, each.reason, each.state, each.reporter_id]);
+  return [
+    section(
+      `${item.target_type} ${item.target_id}`,
+      facts({ State: item.visibility, 'Text now': item.text }),
+    ),
+    ...[...versions].map(version => section('As reported', version)),
+    photo_files.length > 0 && section('Photos as reported', photo_files.join('\n')),
+    section('Reports', table(['When', 'Reason', 'State', 'Reporter'], rows)),
+    author && section('Author', describeUser(author)),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

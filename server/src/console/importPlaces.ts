@@ -1,0 +1,87 @@
+import { basename, resolve } from 'node:path';
+import { SingleBar } from 'cli-progress';
+import type { Command } from 'commander';
+import { COLUMN_ROLES, type ColumnRole } from '../importer/columns';
+import { readPlaces } from '../importer/readPlaces';
+import type { Skipped } from '../importer/skipTally';
+import { SKIP_REASONS } from '../importer/sourceRow';
+import { storePlaces } from '../importer/storePlaces';
+import type { Queryable } from '../db/statement';
+import { SetupError } from '../setupError';
+import { logged, type ActionOptions, type Context } from './context';
+import { inline } from './terminal';
+
+type Options = ActionOptions &
+  Partial<Record<`${ColumnRole}Column`, string>> & { encoding: string };
+
+const COLUMN_CONTENTS: Record<ColumnRole, string> = {
+  name: "the place's name",
+  lat: 'the latitude (CSV)',
+  lon: 'the longitude (CSV)',
+  id: "the source's id, by which a later import finds the place",
+  category: 'the category',
+  street: 'the street',
+};
+
+const describeSkips = (reasons: Skipped[]) =>
+  reasons.map(({ reason, count, rows }) => {
+    const listed = `${count === 1 ? 'row' : 'rows'} ${rows.join(', ')}`;
+    const more = count > rows.length ? ` and ${count - rows.length} more` : '';
+    return `  ${count} skipped, ${SKIP_REASONS[reason]}: ${listed}${more}`;
+  });
+
+async function importFile(db: Queryable, path: string, options: Options) {
+  const bar = new SingleBar({
+    format: '{step} [{bar}] {percentage}%',
+    clearOnComplete: true,
+    linewrap: true,
+  });
+  const progress = (step: string) => (fraction: number) => bar.update(fraction, { step });
+  const rows = readPlaces(path, {
+    columns: Object.fromEntries(COLUMN_ROLES.map(role => [role, options[`${role}Column`]])),
+    encoding: options.encoding,
+    onRead: progress('Reading'),
+  });
+  const file = basename(path);
+
+  bar.start(1, 0, { step: 'Reading' });
+  const counts = await storePlaces(db, rows, {
+    fileName: file,
+    onSaved: progress('Saving'),
+  }).finally(() => bar.stop());
+
+  if (counts.skipped > 0 && counts.added + counts.updated === 0) {
+    const unnamed = counts.reasons.some(({ reason }) => reason === 'no_name');
+    const hint = unnamed ? ['If the names are in another column, use --name-column.'] : [];
+    throw new SetupError(
+      ['No row is a usable place.', ...describeSkips(counts.reasons), ...hint].join('\n'),
+    );
+  }
+  return { file, ...counts };
+}
+
+export function addImportCommand(places: Command, { act, env, show }: Context) {
+  const command = places
+    .command('import')
+    .description('add and update places from a file: all of it or nothing')
+    .argument('<file>', 'GeoJSON, a GeoJSON sequence, Overpass JSON or CSV')
+    .option('--encoding <name>', 'such as windows-1252, shift_jis or utf-16', 'utf-8');
+  for (const role of COLUMN_ROLES) {
+    command.option(`--${role}-column <heading>`, `where to find ${COLUMN_CONTENTS[role]}`);
+  }
+
+  logged(command).action(async (file: string, options: Options) => {
+    // npm runs scripts from the project's root, and says where it was started.
+    const path = resolve(env.INIT_CWD ?? '', file);
+    const result = await act('import', null, options, async (db, announcer) => {
+      const counts = await importFile(db, path, options).catch((error: unknown) => {
+        if (!(error instanceof SetupError)) throw error;
+        throw new SetupError(`Nothing was imported from ${inline(file)}. ${error.message}`);
+      });
+      if (counts.updated > 0) announcer.resyncEveryone();
+      return counts;
+    });
+    const summary = `${result.added} added, ${result.updated} updated, ${result.skipped} skipped`;
+    show(result, [summary, ...describeSkips(result.reasons)].join('\n'));
+  });
+}

@@ -1,0 +1,35 @@
+import { InvalidArgumentError, type Command } from 'commander';
+import { listActions, type LoggedAction } from '../db/consoleActions';
+import { parseId, type Context } from './context';
+import { table } from './terminal';
+
+function parseLimit(text: string) {
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Give a whole number from 1.');
+  return Number(text);
+}
+
+export const describeActions = (actions: LoggedAction[]) =>
+  actions.length === 0
+    ? 'No actions are logged.'
+    : table(
+        ['When', 'Who', 'Action', 'Target', 'Reason'],
+        actions.map(({ created_at, moderator, action, target_id, reason }) => [
+          created_at,
+          moderator,
+          action,
+          target_id,
+          reason,
+        ]),
+      );
+
+export function addLogCommand(program: Command, { withDatabase, show }: Context) {
+  program
+    .command('log')
+    .description('who did what, when and why; newest first')
+    .argument('[target_id]', 'only the actions on this item, user or place', parseId)
+    .option('--limit <count>', 'how many to list', parseLimit, 50)
+    .action(async (targetId: string | undefined, { limit }: { limit: number }) => {
+      const actions = await withDatabase(db => listActions(db, targetId, limit));
+      show(actions, describeActions(actions));
+    });
+}
