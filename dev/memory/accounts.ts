@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { levelFor, type Me } from '@askyonder/core';
+import { NO_CODE, type CodeState } from '@askyonder/server/auth/codes';
+import type { Queries } from '@askyonder/server/db/queries';
+
+export function accountQueries(users: Map<string, Me>) {
+  const codes = new Map<string, CodeState>();
+  const usersByPhone = new Map<string, Me>();
+  const sessions = new Set<string>();
+
+  return {
+    codes: {
+      async update(phoneHash, _now, decide) {
+        const outcome = decide(codes.get(phoneHash) ?? NO_CODE);
+        codes.set(phoneHash, outcome.state);
+        return outcome;
+      },
+    },
+    sessions: {
+      async open({ phoneHash, language, now }) {
+        const user = usersByPhone.get(phoneHash) ?? {
+          id: randomUUID(),
+          display_name: null,
+          language,
+          level: levelFor(0),
+          reputation_points: 0,
+          tip_balance: 0,
+          rules_accepted: false,
+          created_at: now.toISOString(),
+        };
+        const sessionId = randomUUID();
+        usersByPhone.set(phoneHash, user);
+        users.set(user.id, user);
+        sessions.add(sessionId);
+        return { sessionId, user };
+      },
+      isLive: async sessionId => sessions.has(sessionId),
+      // Nothing sweeps these sessions, so the token's own expiry is the only one.
+      renew: () => Promise.resolve(),
+      end: async sessionId => void sessions.delete(sessionId),
+    },
+    users: {
+      read: async ({ userId }) => users.get(userId),
+      async change({ userId }, changes) {
+        const user = users.get(userId);
+        return user && Object.assign(user, changes);
+      },
+    },
+  } satisfies Pick<Queries, 'codes' | 'sessions' | 'users'>;
+}

@@ -1,0 +1,23 @@
+// What the app's tests need from plain Node, outside Jest's imitation of a phone.
+import sharp from 'sharp';
+import type { Exchange } from './phoneNetwork';
+
+export { startMemoryServer } from './memoryServer';
+export { startPostgresServer } from './postgresServer';
+
+export const plainJpeg = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+
+export const exchange: Exchange = async ({ url, method, headers, body, upload }) => {
+  const form = new FormData();
+  if (upload) {
+    const jpeg = await plainJpeg(upload.image.width, upload.image.height);
+    for (const [name, value] of Object.entries(upload.fields)) form.set(name, value);
+    form.set('photo', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }), 'photo.jpg');
+  }
+  const reply = await fetch(url, { method, headers, body: upload ? form : body });
+  const retryAfter = reply.headers.get('Retry-After');
+  return { status: reply.status, body: await reply.text(), retryAfter };
+};

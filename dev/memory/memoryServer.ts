@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Me } from '@askyonder/core';
+import { createTokens } from '@askyonder/server/auth/tokens';
+import { createApp } from '@askyonder/server/http/app';
+import { mapRoutes } from '@askyonder/server/routes/map';
+import { photoRoutes } from '@askyonder/server/routes/photos';
+import { placeRoutes } from '@askyonder/server/routes/places';
+import { postRoutes } from '@askyonder/server/routes/posts';
+import { profileRoutes } from '@askyonder/server/routes/profile';
+import { serviceRoutes } from '@askyonder/server/routes/service';
+import { signInRoutes } from '@askyonder/server/routes/signIn';
+import { accountQueries } from './accounts';
+import { contentQueries } from './content';
+import { createTestParts } from './testParts';
+
+const ROUTES = [
+  ...signInRoutes,
+  ...profileRoutes,
+  ...placeRoutes,
+  ...postRoutes,
+  ...photoRoutes,
+  ...mapRoutes,
+  ...serviceRoutes,
+];
+
+const nobodyListens = () => undefined;
+
+/** The real routes over Maps, with no sockets, notifications or rate limits. */
+export async function startMemoryServer() {
+  const { parts, controls } = createTestParts({
+    databaseUrl: 'postgres://unused.invalid/unused',
+    photoDir: 'unused',
+  });
+  const users = new Map<string, Me>();
+  const server = createApp(ROUTES, {
+    ...parts,
+    ...accountQueries(users),
+    ...contentQueries(users),
+    tokens: createTokens(parts.settings.jwtSecret, parts.clock),
+    limiter: { spend: () => Promise.resolve(0), refund: () => Promise.resolve() },
+    announcer: { announce: nobodyListens, disconnectSession: nobodyListens },
+    wake: nobodyListens,
+    pingDatabase: () => Promise.resolve(),
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    ...controls(`http://127.0.0.1:${(server.address() as AddressInfo).port}`),
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
