@@ -3,12 +3,15 @@ import { createTokens } from './auth/tokens';
 import type { Clock } from './clock';
 import { createPool } from './db/pool';
 import { createQueries } from './db/queries';
+import { sharedPostQueries } from './db/sharedPosts';
 import { createApp } from './http/app';
 import { createHttpServer, drain, listen } from './http/listen';
+import { startBackground } from './jobs/background';
 import { createLimiter } from './limits/limiter';
 import type { Mailer } from './mailer';
 import { serveMetrics } from './metrics';
 import { migrate } from './migrate';
+import type { CreatePushGateway } from './notifications/pushGateway';
 import { createPhotoFiles, preparePhotoDir } from './photos/files';
 import { createAnnouncer } from './realtime/announcer';
 import { joinCluster } from './realtime/cluster';
@@ -21,12 +24,14 @@ export interface ServerOptions {
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
+  /** Takes the place of delivery over the user's sockets. */
+  createPushGateway?: CreatePushGateway;
 }
 
 type Stop = () => Promise<unknown>;
 
 async function assemble(options: ServerOptions, onClose: (stop: Stop) => void) {
-  const { settings, mailer, clock, logger } = options;
+  const { settings, mailer, clock, logger, createPushGateway } = options;
   const { databaseUrl } = settings;
   await preparePhotoDir(settings.photoDir);
   await migrate(databaseUrl, logger);
@@ -35,6 +40,7 @@ async function assemble(options: ServerOptions, onClose: (stop: Stop) => void) {
   onClose(() => pool.end());
   const parts = {
     ...createQueries(pool),
+    sharedPosts: sharedPostQueries(pool),
     settings,
     mailer,
     clock,
@@ -57,14 +63,17 @@ async function assemble(options: ServerOptions, onClose: (stop: Stop) => void) {
   onClose(cluster.leave);
   await cluster.ready();
 
+  const background = startBackground({ ...parts, pool, io, createPushGateway });
+  onClose(background.close);
+
   const { metricsPort } = settings;
   const metrics = metricsPort === undefined ? undefined : await serveMetrics(metricsPort, pool, io);
   if (metrics) onClose(metrics.close);
 
   const app = createApp(ROUTES, {
     ...parts,
+    ...background.parts,
     announcer,
-    wake: () => undefined,
     observeRequest: metrics?.observeRequest,
   });
   const http = createHttpServer().on('request', app);

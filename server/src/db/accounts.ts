@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Caller } from '../http/route';
 import type { PostAddress } from '../realtime/announcer';
 import { columns, jsonObject, meJson, times } from './json';
+import { forgetNotificationData, NOTIFICATION_EXPORT } from './notificationData';
 import { inTransaction } from './pool';
 import { POST_ADDRESS, type ItemType } from './postJson';
 import { endSessionsOf } from './signIn';
@@ -39,6 +40,7 @@ const selectExport = jsonStatement<Record<string, unknown>>(
     sightings: rowsOf('sightings', 'user_id', 'post_id state'),
     blocks: rowsOf('blocks', 'blocker_id', 'blocked_id'),
     reports_made: rowsOf('reports', 'reporter_id', 'target_type target_id reason state'),
+    ...NOTIFICATION_EXPORT,
   }),
   { prepare: false },
 );
@@ -85,6 +87,7 @@ export const accountQueries = (pool: Pool) => ({
       const answers = content ? await deleteAllOf(db, caller, 'answer') : [];
       await anonymise.run(db, caller);
       await endSessionsOf(db, caller.userId);
+      await forgetNotificationData(db, caller);
       const posts = content ? await deleteAllOf(db, caller, 'post') : [];
       return [...answers, ...posts];
     }),

@@ -3,6 +3,7 @@ import { answerRoutes } from './answers';
 import { blockRoutes } from './blocks';
 import { followRoutes } from './follows';
 import { mapRoutes } from './map';
+import { notificationRoutes } from './notifications';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { postChangeRoutes } from './postChanges';
@@ -11,6 +12,7 @@ import { postRoutes } from './posts';
 import { profileRoutes } from './profile';
 import { reportRoutes } from './reports';
 import { serviceRoutes } from './service';
+import { shareRoutes } from './share';
 import { signInRoutes } from './signIn';
 
 /** Every call of the API. Express tries them in order, so the busiest come first. */
@@ -20,6 +22,7 @@ export const ROUTES = [
   ...placeRoutes,
   ...postListRoutes,
   ...answerRoutes,
+  ...notificationRoutes,
   ...photoRoutes,
   ...profileRoutes,
   ...postChangeRoutes,
@@ -28,5 +31,6 @@ export const ROUTES = [
   ...reportRoutes,
   ...accountRoutes,
   ...signInRoutes,
+  ...shareRoutes,
   ...serviceRoutes,
 ];

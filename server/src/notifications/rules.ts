@@ -1,0 +1,46 @@
+import {
+  DAY,
+  EVENT_RADIUS_KM,
+  MINUTE,
+  SECOND,
+  type NotificationPrefs,
+  type QuietHours,
+} from '@askyonder/core';
+
+export const INITIAL_PREFS: NotificationPrefs = {
+  followed: true,
+  nearby_events: true,
+  arrival: true,
+  my_answers: true,
+  event_radius_km: EVENT_RADIUS_KM.initial,
+  quiet_hours: null,
+};
+
+export const POSITION_LIFETIME_MS = 7 * DAY;
+
+export const NEARBY_EVENTS = { max: 5, windowMs: DAY } as const;
+
+export const WAVE = { size: 5, everyMs: 3 * MINUTE, maxPositionAgeMs: 10 * MINUTE } as const;
+
+/** Work that was claimed and not finished is due again after this long. A send doubles it each time. */
+export const RETRY = { afterMs: 15 * SECOND, maxTries: 8 } as const;
+
+// Making a format takes fifty times as long as using one.
+const wallClocks = new Map<string, Intl.DateTimeFormat>();
+
+function wallClockIn(timeZone: string) {
+  const key = timeZone.toLowerCase();
+  const format =
+    wallClocks.get(key) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short', hourCycle: 'h23' });
+  wallClocks.set(key, format);
+  return format;
+}
+
+/** Not in SQL, because PostgreSQL may lack a zone name that phones use, such as Asia/Calcutta. */
+export function isQuiet(hours: QuietHours | null, at: number) {
+  if (!hours) return false;
+  const { start, end, time_zone } = hours;
+  const time = wallClockIn(time_zone).format(at);
+  return start <= end ? start <= time && time < end : start <= time || time < end;
+}
