@@ -7,6 +7,11 @@ const moveForward = statement(`
     SELECT $createdAt::timestamptz - created_at AS time FROM posts WHERE id = $id
   ), moved_answers AS (
     UPDATE answers SET created_at = created_at + elapsed.time FROM elapsed WHERE id = ANY ($answerIds)
+  ), moved_notifications AS (
+    UPDATE notifications SET created_at = created_at + elapsed.time FROM elapsed
+    WHERE post_id = $id AND created_at IN (
+      SELECT created_at FROM posts WHERE id = $id
+      UNION SELECT created_at FROM answers WHERE id = ANY ($answerIds))
   )
   UPDATE posts SET created_at = $createdAt, starts_at = $startsAt, ends_at = $endsAt, on_map = true,
     expires_at = coalesce($endsAt, greatest(expires_at, $expiresAt)),
@@ -14,8 +19,8 @@ const moveForward = statement(`
   WHERE id = $id`);
 
 /**
- * Moves a demo post and its demo answers up to the present. Nothing is deleted, so whatever a
- * developer has added to the post stays as it is. False when the post does not exist yet.
+ * Moves a demo post up to the present, with its demo answers and their notifications. Whatever a
+ * developer has added to it stays as it is. False when the post does not exist yet.
  */
 export async function freshen(db: Queryable, post: DemoPost, now: number) {
   const { key, kind, answers = [], sightings = [] } = post;

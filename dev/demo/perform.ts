@@ -1,4 +1,5 @@
 import { DAY, polygonFromCorners, type Place } from '@askyonder/core';
+import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import { scenePhoto } from '../scenes/scenePhoto';
 import type { Scene } from '../scenes/streetScene';
@@ -16,13 +17,20 @@ interface Stage {
   db: Pool;
   now: number;
   /** Turns the server's clock to the deed's time, and gives the account of whoever does it. */
-  doer(deed: Deed): Account;
+  doer(deed: Deed): Promise<Account>;
 }
 
 const upload = (account: Account, scenes: Scene[] = [], capturedLive = false) =>
   Promise.all(
     scenes.map(async scene => account.uploadPhoto(await scenePhoto(scene), { capturedLive })),
   );
+
+/** They are raised in the background, and take their time from the clock. */
+async function notificationsSent(db: Pool) {
+  const pending =
+    'SELECT FROM notification_tasks UNION ALL SELECT FROM notifications WHERE send_at IS NOT NULL';
+  while ((await db.query(pending)).rowCount) await setTimeout(5);
+}
 
 async function introduce(db: Pool, account: Account, { earlier, follows }: Member) {
   await db.query(
@@ -34,7 +42,7 @@ async function introduce(db: Pool, account: Account, { earlier, follows }: Membe
 
 async function performPost(post: DemoPost, { db, now, doer }: Stage) {
   const { key, at, corners, answers = [], meToo = [], sightings = [] } = post;
-  const author = doer(post);
+  const author = await doer(post);
   const place = corners
     ? await author.post<Place>('/places', {
         id: demoId(key, 'area'),
@@ -52,15 +60,15 @@ async function performPost(post: DemoPost, { db, now, doer }: Stage) {
     place_id: place.id,
     photos: await upload(author, post.photos),
   });
-  for (const by of meToo) await doer({ ...post, by }).put(`${path}/me-too`);
+  for (const by of meToo) await (await doer({ ...post, by })).put(`${path}/me-too`);
   for (const [index, answer] of answers.entries()) {
-    const [id, helper] = [demoId(key, index), doer(answer)];
+    const [id, helper] = [demoId(key, index), await doer(answer)];
     const photos = await upload(helper, answer.photos, answer.live);
     await helper.post(`${path}/answers`, { ...answer, id, photos, fix: answer.live && fix });
     if (answer.tipped) await author.post(`/answers/${id}/tip`);
   }
   for (const sighting of sightings) {
-    await doer(sighting).post(`${path}/sightings`, { state: sighting.state, fix });
+    await (await doer(sighting)).post(`${path}/sightings`, { state: sighting.state, fix });
   }
 }
 
@@ -77,7 +85,8 @@ export async function perform(posts: DemoPost[], storage: Storage, now: number) 
   });
   const accounts = {} as Record<Who, Account>;
 
-  function doer(deed: Deed) {
+  async function doer(deed: Deed) {
+    await notificationsSent(server.pool);
     time = timeOf(deed, now);
     return accounts[deed.by];
   }
@@ -92,6 +101,7 @@ export async function perform(posts: DemoPost[], storage: Storage, now: number) 
     for (const post of posts.toSorted((a, b) => b.minutesAgo - a.minutesAgo)) {
       await performPost(post, { db: server.pool, now, doer });
     }
+    await notificationsSent(server.pool);
   } finally {
     await server.close();
     await inbox.close();

@@ -1,6 +1,8 @@
 import { foldForSearch, type Page, type Place } from '@askyonder/core';
 import { placeQueries } from '@askyonder/server/db/places';
 import { withConnection } from '@askyonder/server/db/pool';
+import { placesFromFeatures } from '@askyonder/server/importer/features';
+import { storePlaces } from '@askyonder/server/importer/storePlaces';
 import type { Pool } from 'pg';
 import { HOME_CITY } from '../map/homeCity';
 import { montevideoPlaces } from '../map/montevideo';
@@ -9,25 +11,21 @@ import { montevideoPlaces } from '../map/montevideo';
 export const loadPlaces = (databaseUrl: string) =>
   withConnection(databaseUrl, async db => {
     if ((await db.query('SELECT FROM places LIMIT 1')).rowCount) return;
-    const rows = montevideoPlaces().map(({ id, tags, point }) => ({
-      provider_ref: id,
-      name: tags.name,
-      folded_name: foldForSearch(tags.name ?? ''),
-      category: tags.amenity ?? tags.shop ?? tags.tourism ?? tags.leisure,
-      street: tags['addr:street'],
-      ...point,
+    const features = montevideoPlaces().map(({ id, tags, point }) => ({
+      type: 'Feature',
+      id,
+      properties: tags,
+      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
     }));
-    const columns = 'provider_ref, name, folded_name, category, street, lat, lon';
-    await db.query(
-      `INSERT INTO places (${columns}, created_at) SELECT ${columns}, now() FROM json_populate_recordset(NULL::places, $1)`,
-      [JSON.stringify(rows)],
-    );
+    await db.query('BEGIN');
+    await storePlaces(db, placesFromFeatures(features), { fileName: 'montevideo' });
+    await db.query('COMMIT');
   });
 
 /** The app's own search, without its sign-in. */
 export async function searchPlaces(db: Pool, query: string) {
-  const words = foldForSearch(query);
-  const found = words && (await placeQueries(db).search([words], HOME_CITY));
+  const words = query.split(/\s+/).map(foldForSearch).filter(Boolean);
+  const found = words.length > 0 && (await placeQueries(db).search(words, HOME_CITY));
   return found ? (JSON.parse(String(found)) as Page<Place>).items : [];
 }
 

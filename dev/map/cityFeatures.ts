@@ -112,13 +112,12 @@ function placeLabel({ tags, point, areaM2 }: OsmPlace) {
   if (matches(HAUNTS)) rank = { filterrank: 2, minzoom: 16 };
   if (matches(LANDMARKS)) rank = { filterrank: 1, minzoom: 15 };
   if (areaM2 > LANDMARK_AREA_M2) rank = { filterrank: 0, minzoom: 14 };
-  const isGreen = matches(['leisure=park', ...tagged('landuse', 'grass', 'recreation_ground')]);
   return streetsFeature(
     { type: 'Point', coordinates: [point.lon, point.lat] },
     {
       sourceLayer: 'poi_label',
       ...rank,
-      class: isGreen ? 'park_like' : 'general',
+      class: tags.leisure === 'park' ? 'park_like' : 'general',
       name: tags.name,
     },
   );

@@ -46,7 +46,6 @@ const LANDSCAPE_KEYS = [
   'man_made',
   'place',
 ];
-const SQUARES = ['grass', 'recreation_ground'];
 
 const hasAny = (tags: object, keys: string[]) => keys.some(key => key in tags);
 
@@ -95,8 +94,10 @@ function pointOn(geometry: Geometry): Point {
   }
 }
 
-const isPlace = (tags: Tags) =>
-  tags.name && (hasAny(tags, PLACE_KEYS) || SQUARES.includes(tags.landuse ?? ''));
+/** The city's squares are mapped as lawns with a name. */
+const isSquare = (tags: Tags) => ['grass', 'recreation_ground'].includes(tags.landuse ?? '');
+
+const isPlace = (tags: Tags) => tags.name && (hasAny(tags, PLACE_KEYS) || isSquare(tags));
 
 /** Every named shop, park, venue and the like, once each. */
 export function montevideoPlaces(): OsmPlace[] {
@@ -104,7 +105,7 @@ export function montevideoPlaces(): OsmPlace[] {
     .filter(({ tags }) => isPlace(tags))
     .map(({ id, tags, geometry }) => ({
       id,
-      tags,
+      tags: isSquare(tags) ? { leisure: 'park', ...tags } : tags,
       point: pointOn(geometry),
       areaM2: area(geometry),
     }))

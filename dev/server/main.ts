@@ -9,6 +9,7 @@ import { prepareTiles } from '../map/tiles';
 import viteConfig from '../vite.config';
 import { DEV_PORT } from './address';
 import { DATA_DIR, openDevStorage } from './devStorage';
+import { fakePushGateway } from './fakePushGateway';
 import { runCommand } from './runCommand';
 import { claimAddress, startSite } from './site';
 
@@ -45,6 +46,7 @@ await runCommand(async () => {
     address,
     storage,
     pages: vite.middlewares,
+    parts: { createPushGateway: fakePushGateway(console.log) },
     onText: ({ digits, text }) => console.log(`Text to +${digits}: ${text}`),
   });
   const stopped = stopRequested();

@@ -9,6 +9,7 @@ import { loadDemo } from '../../dev/demo/loadDemo';
 import { findPlace } from '../../dev/demo/places';
 import { TEST_LOGINS } from '../../dev/demo/testLogins';
 import { signIn, type Account } from '../../dev/server/apiClient';
+import { fakePushGateway } from '../../dev/server/fakePushGateway';
 import { movableClock } from '../../dev/server/movableClock';
 import { claimAddress, startSite } from '../../dev/server/site';
 
@@ -20,7 +21,7 @@ export interface ServerOptions {
 
 export const fixAt = ({ lat, lon }: Point) => ({ lat, lon, accuracy_m: 20, age_ms: 0 });
 
-export const withShortcuts = (account: Account) => ({
+const withShortcuts = (account: Account) => ({
   ...account,
   /** Posts a question, unless `fields` names another kind. */
   postAt: (place: Place, fields: object) =>
@@ -36,7 +37,7 @@ export const withShortcuts = (account: Account) => ({
 
 export type Person = ReturnType<typeof withShortcuts>;
 
-export async function startTestServer({ demo }: ServerOptions) {
+export async function startTestServer({ demo, gateway }: ServerOptions) {
   const databaseName = uniqueDatabaseName('e2e');
   const storage = {
     databaseUrl: await createDatabase(databaseName, { template: process.env.E2E_TEMPLATE }),
@@ -45,11 +46,13 @@ export async function startTestServer({ demo }: ServerOptions) {
   if (demo) await loadDemo(storage);
 
   const clock = movableClock();
+  const pushLog: string[] = [];
+  const fake = fakePushGateway(line => pushLog.push(line));
   const site = await startSite({
     address: await claimAddress(0),
     storage,
     pages: express.Router().use('/dev', express.static(process.env.E2E_APP_DIR!)),
-    parts: { clock },
+    parts: { clock, createPushGateway: gateway === 'fake' ? fake : undefined },
   });
 
   const numbers = new Map(Object.values(TEST_LOGINS).map(({ name, number }) => [name, number]));
@@ -63,6 +66,8 @@ export async function startTestServer({ demo }: ServerOptions) {
     inbox: site.inbox,
     storage,
     clock,
+    /** A line for each send through the fake gateway. */
+    pushLog,
     /** A name keeps its phone number for the length of a test. */
     loginOf,
     /** Someone who only calls the API. */
