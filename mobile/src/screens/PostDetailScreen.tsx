@@ -61,7 +61,6 @@ function SentPost({ postId }: { postId: string }) {
   return (
     <ScreenFrame
       name="detail"
-      title={t(`kind.${post.kind}`)}
       actions={
         <>
           {visible && (

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { useViewport, viewportChanged } from '../../store/mapState';
 import { COLORS, useScheme } from '../../styles/theme';
 import { EventLabel } from './EventLabel';
-import { findTapped, markersToLabel, type Marker } from './markers';
+import { findTapped, LABEL_SIZE, markersToLabel, type Marker } from './markers';
 import {
   areaOverlay,
   clusterOverlay,
@@ -16,6 +16,7 @@ import {
   selectionOverlay,
   userOverlay,
 } from './overlays';
+import { fromPixel, toPixel } from './projection';
 import { StreetMap } from './StreetMap';
 
 /** A cluster that is still one at this zoom is a crowd at one spot, and opens as a list. */
@@ -81,9 +82,18 @@ export function PostsMap({
     }));
   }, [markers, viewport, zoom, scheme]);
 
+  function select(marker: Marker) {
+    onSelect(marker);
+    if (!viewport) return;
+    // The card covers the lower half of the map.
+    const covered = toPixel(marker, viewport).y;
+    if (covered > 0) moveTo(fromPixel({ x: 0, y: covered + LABEL_SIZE.height }, viewport), zoom);
+  }
+
   function onPress(point: Point) {
     const tapped = findTapped({ center: point, zoom }, [...markers, ...clusters]);
-    if (!tapped || 'postIds' in tapped) onSelect(tapped ?? null);
+    if (!tapped) onSelect(null);
+    else if ('postIds' in tapped) select(tapped);
     else if (zoom < LIST_ZOOM) moveTo(tapped, zoom + 2);
     else navigation.navigate('MapList');
   }

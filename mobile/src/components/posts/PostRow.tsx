@@ -22,9 +22,10 @@ interface Props {
   post: Post;
   /** A `preview` and a row `atPlace` sit under the place's name, and leave it out. */
   look?: 'card' | 'atPlace' | 'preview';
+  underDay?: string;
 }
 
-export const PostRow = memo(function PostRow({ post, look = 'card' }: Props) {
+export const PostRow = memo(function PostRow({ post, look = 'card', underDay }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -50,7 +51,7 @@ export const PostRow = memo(function PostRow({ post, look = 'card' }: Props) {
                 color={dimmed ? 'placeholder' : `${post.kind}Text`}
                 style={layout.shrink}
               >
-                {format.eventSpan(post) ?? kindName(post, t)}
+                {format.eventSpan(post, underDay) ?? kindName(post, t)}
               </AppText>
               {queued ? <QueueBadge state={queued.state} /> : <PostBadge post={post} />}
             </View>
@@ -82,6 +83,11 @@ export const PostRow = memo(function PostRow({ post, look = 'card' }: Props) {
             format.distance(position, post.place),
           ]}
         />
+        {post.confirmed_at && !dimmed && (
+          <AppText variant="tag" color="psaText">
+            {t('sighting.confirmed', { age: format.age(post.confirmed_at) })}
+          </AppText>
+        )}
         {post.answer_count > 0 && (
           <AppText variant="tag" color="link">
             {t('answers.count', { count: post.answer_count })}
