@@ -57,6 +57,7 @@ test("an export holds the user's own data and nobody else's", async () => {
 
 describe('deleting an account', () => {
   test('clears the hash, name, fixes and follows at once, and ends every sign-in', async () => {
+    await other.report('user', leaver);
     const secondPhone = await app.signIn(name, leaver.number);
     const { socket } = await secondPhone.connect();
     const [{ phone_hash }] = await app.sql('SELECT * FROM users WHERE id = $1', [leaver.id]);

@@ -134,6 +134,7 @@ describe('the process', () => {
     expect(await new Promise(resolve => socket.once('disconnect', resolve))).toBe(
       'transport close',
     );
+    child.kill('SIGTERM');
 
     const [response] = await once(slow.end('{"display_name":"Saved in time"}'), 'response');
     expect(response.resume().statusCode).toBe(200);

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mailer';
 import { startServer } from './server';
@@ -12,7 +11,8 @@ try {
   const server = await startServer({ settings, logger, mailer, clock: Date });
   logger.info({ url: server.url }, 'Listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because under npm one signal can arrive twice.
+  await new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info('Finishing the requests under way');
   await server.close();
   process.exit(0);

@@ -68,6 +68,9 @@ const anonymise = statement(`
   ), fixes AS (
     UPDATE answers SET verified_lat = NULL, verified_lon = NULL
     WHERE author_id = $userId AND verified_lat IS NOT NULL
+  ), reported_names AS (
+    UPDATE reports SET snapshot = '{"display_name": null}'
+    WHERE target_id = $userId AND target_type = 'user'
   ), places AS (UPDATE places SET created_by = NULL WHERE created_by = $userId),
     follows AS (DELETE FROM follows WHERE user_id = $userId),
     me_toos AS (DELETE FROM me_toos WHERE user_id = $userId),
