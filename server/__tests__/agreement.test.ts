@@ -115,6 +115,7 @@ test('on status, and on what each view and time filter holds as time passes', as
     lats: fc.tuple(lat, lat),
     window: fc.constantFrom(...TIME_WINDOWS),
   });
+  await app.sql('DELETE FROM posts');
   const posts = [];
   let pinsSeen = 0;
 

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@askyonder/core';
 import jwt from 'jsonwebtoken';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { hashCode, hashPhone } from '../src/auth/codes';
+import { banUser } from '../src/db/userRecords';
 import { apiClient, atOnce, ok, outcome } from './support/client';
 import { useTestServer } from './support/testServer';
 
@@ -141,10 +142,7 @@ describe('a sign-in', () => {
 
   test('is refused to a banned number, even after its account is deleted', async () => {
     const ana = await app.signIn('Ana', number);
-    await app.sql(
-      'INSERT INTO bans (phone_hash, user_id, created_at) SELECT phone_hash, id, now() FROM users WHERE id = $1',
-      [ana.id],
-    );
+    await banUser(app.server().pool, ana.id);
     await app.sql(
       'UPDATE users SET deleted = true, phone_hash = NULL, display_name = NULL WHERE id = $1',
       [ana.id],

@@ -11,6 +11,8 @@ const routeFor = (method: string, path: string) =>
 
 /** Calls the API over HTTP, and checks that each JSON reply has exactly its declared shape. */
 export function apiClient(baseUrl: () => string, token?: string) {
+  const received: string[] = [];
+
   async function send(method: string, path: string, body?: unknown, headers = {}) {
     const raw = typeof body === 'string' || body instanceof FormData || body instanceof Uint8Array;
     const response = await fetch(baseUrl() + path, {
@@ -24,6 +26,7 @@ export function apiClient(baseUrl: () => string, token?: string) {
       },
     });
     const bytes = Buffer.from(await response.arrayBuffer());
+    received.push(bytes.toString());
     const isJson = response.headers.get('content-type')?.includes('json');
     const json = isJson ? JSON.parse(bytes.toString()) : undefined;
     const shape = response.ok ? routeFor(method, path)?.reply : isJson && errorReplySchema;
@@ -40,6 +43,7 @@ export function apiClient(baseUrl: () => string, token?: string) {
 
   return {
     send,
+    received,
     get: (path: string) => send('get', path),
     post: (path: string, body?: unknown) => send('post', path, body),
     put: (path: string, body?: unknown) => send('put', path, body),
