@@ -1,16 +1,21 @@
+import { createServer } from 'node:http';
 import { userInfo } from 'node:os';
 import { cleanText, idSchema } from '@askyonder/core';
-import { Emitter } from '@socket.io/postgres-emitter';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { Pool } from 'pg';
+import { Server } from 'socket.io';
 import { logAction, type Action } from '../db/consoleActions';
 import { createPool, inTransaction } from '../db/pool';
 import type { Queryable } from '../db/statement';
 import { createLogger } from '../logger';
 import { migrate } from '../migrate';
 import { createAnnouncer, type Announcer } from '../realtime/announcer';
+import { joinCluster } from '../realtime/cluster';
+import type { SocketServer } from '../realtime/sockets';
 import { environmentSchema, parseEnvironment } from '../settings';
 import { print } from './terminal';
+
+const logger = createLogger('silent');
 
 export interface ActionOptions {
   by?: string;
@@ -29,24 +34,30 @@ export function parseId(text: string) {
   return id;
 }
 
-type Work<Result> = (db: Queryable, announcer: Announcer) => Promise<Result>;
+type Announcement = (announcer: Announcer) => void;
+export type TellApps = (announcement: Announcement) => void;
 
-/** Events are sent in the transaction, so apps hear of a change exactly when it is committed. */
-async function withAnnouncer<Result>(db: Queryable, work: Work<Result>) {
-  // The emitter does not wait for its queries, so they are collected and then run in turn.
-  const queries: [text: string, values: unknown[]][] = [];
-  const emitter = new Emitter({ query: (...query: [string, unknown[]]) => queries.push(query) });
-  const result = await work(db, createAnnouncer(emitter));
-  for (const query of queries) await db.query(...query);
-  return result;
+/** Joins the servers for a moment, as one with no sockets of its own. */
+async function announce(databaseUrl: string, announcements: Announcement[]) {
+  // Socket.IO cannot close without an HTTP server. This one never listens.
+  const io: SocketServer = new Server(createServer(), { serveClient: false });
+  const cluster = joinCluster(io, { databaseUrl, logger, onRecovered: () => undefined });
+  try {
+    await cluster.ready();
+    for (const announcement of announcements) announcement(createAnnouncer(io));
+  } finally {
+    await cluster.leave();
+  }
 }
 
 export function createContext(program: Command, env: NodeJS.ProcessEnv) {
+  const databaseUrl = () =>
+    parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), env).DATABASE_URL;
+
   async function withDatabase<Result>(work: (pool: Pool) => Promise<Result>) {
-    const { DATABASE_URL } = parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), env);
-    await migrate(DATABASE_URL);
+    await migrate(databaseUrl());
     // An import is one long transaction.
-    const pool = createPool(DATABASE_URL, createLogger('silent'), {
+    const pool = createPool(databaseUrl(), logger, {
       statement_timeout: 0,
       query_timeout: 0,
       idle_in_transaction_session_timeout: 0,
@@ -58,28 +69,26 @@ export function createContext(program: Command, env: NodeJS.ProcessEnv) {
     env,
     withDatabase,
 
-    /** Makes a change, logs it and tells open apps: all three or none. */
-    act: <Details extends object>(
+    /** Makes a change and logs it in one transaction, then tells open apps. */
+    async act<Details extends object>(
       action: Action,
       target_id: string | null,
-      { by, reason = '' }: ActionOptions,
-      work: Work<Details>,
-    ) =>
-      withDatabase(pool =>
+      options: ActionOptions,
+      work: (db: Queryable, tellApps: TellApps) => Promise<Details>,
+    ) {
+      const moderator = options.by || env.SUDO_USER || env.USER || userInfo().username;
+      const reason = cleanText(options.reason ?? '') || null;
+      const announcements: Announcement[] = [];
+      const result = await withDatabase(pool =>
         inTransaction(pool, async db => {
-          const moderator = by || env.SUDO_USER || env.USER || userInfo().username;
-          const details = await withAnnouncer(db, work);
-          const entry = {
-            moderator,
-            action,
-            target_id,
-            reason: cleanText(reason) || null,
-            details,
-          };
-          await logAction(db, entry);
+          const details = await work(db, announcement => announcements.push(announcement));
+          await logAction(db, { moderator, action, target_id, reason, details });
           return details;
         }),
-      ),
+      );
+      if (announcements.length > 0) await announce(databaseUrl(), announcements);
+      return result;
+    },
 
     /** Prints the result as JSON under `--json`, and else in words. */
     show(result: unknown, words: string) {

@@ -73,12 +73,12 @@ export function addImportCommand(places: Command, { act, env, show }: Context) {
   logged(command).action(async (file: string, options: Options) => {
     // npm runs scripts from the project's root, and says where it was started.
     const path = resolve(env.INIT_CWD ?? '', file);
-    const result = await act('import', null, options, async (db, announcer) => {
+    const result = await act('import', null, options, async (db, tellApps) => {
       const counts = await importFile(db, path, options).catch((error: unknown) => {
         if (!(error instanceof SetupError)) throw error;
         throw new SetupError(`Nothing was imported from ${inline(file)}. ${error.message}`);
       });
-      if (counts.updated > 0) announcer.resyncEveryone();
+      if (counts.updated > 0) tellApps(apps => apps.resyncEveryone());
       return counts;
     });
     const summary = `${result.added} added, ${result.updated} updated, ${result.skipped} skipped`;

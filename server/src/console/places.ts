@@ -64,10 +64,10 @@ export function addPlaceCommands(program: Command, context: Context) {
     .argument('<place_id>', 'the place', parseId)
     .argument('<name>', 'its new name, in quotes', parseName)
     .action(async (id: string, name: string, options: ActionOptions) => {
-      const result = await act('rename', id, options, async (db, announcer) => {
+      const result = await act('rename', id, options, async (db, tellApps) => {
         const [old_name] = await lockUnmerged(db, id);
         await renamePlace(db, id, name);
-        announcer.resyncEveryone();
+        tellApps(apps => apps.resyncEveryone());
         return { old_name, name };
       });
       show(result, `Renamed "${inline(result.old_name)}" to "${inline(name)}".`);
@@ -79,9 +79,9 @@ export function addPlaceCommands(program: Command, context: Context) {
     .argument('<kept_id>', 'the place that stays', parseId)
     .action(async (id: string, keptId: string, options: ActionOptions) => {
       if (id === keptId) throw new SetupError('A place cannot be merged into itself.');
-      const result = await act('merge', id, options, async (db, announcer) => {
+      const result = await act('merge', id, options, async (db, tellApps) => {
         const [name, kept_name] = await lockUnmerged(db, id, keptId);
-        announcer.resyncEveryone();
+        tellApps(apps => apps.resyncEveryone());
         return { name, kept_id: keptId, kept_name, posts_moved: await mergePlace(db, id, keptId) };
       });
       const merged = `Merged "${inline(result.name)}" into "${inline(result.kept_name)}".`;

@@ -6,9 +6,8 @@ import * as queue from '../db/reportQueue';
 import type { Queryable } from '../db/statement';
 import { readUserRecord } from '../db/userRecords';
 import { photoPath } from '../photos/files';
-import type { Announcer } from '../realtime/announcer';
 import { SetupError } from '../setupError';
-import { logged, parseId, type ActionOptions, type Context } from './context';
+import { logged, parseId, type ActionOptions, type Context, type TellApps } from './context';
 import { describeDossier, describeQueue } from './describeReports';
 
 interface Options extends ActionOptions {
@@ -39,10 +38,10 @@ async function findItem(db: Queryable, id: string, { type }: Options, onlyOpen: 
 
 const decide =
   (decision: Decision, id: string, options: Options) =>
-  async (db: Queryable, announcer: Announcer) => {
+  async (db: Queryable, tellApps: TellApps) => {
     const { reports: state, item: itemState } = DECISIONS[decision];
     const target = await findItem(db, id, options, true);
-    const type = target.target_type;
+    const { target_type: type, author_id } = target;
     const item = type === 'post' || type === 'answer' ? { type, id } : undefined;
     if (item) await queue.lockItem(db, item);
 
@@ -55,8 +54,8 @@ const decide =
         reason: decision === 'uphold' ? reason : null,
         note: cleanText(options.note ?? '') || null,
       }));
-    if (changed) announcer.announce('post:changed', changed);
-    if (changed && target.author_id) announcer.resyncUser(target.author_id);
+    if (changed) tellApps(apps => apps.announce('post:changed', changed));
+    if (changed && author_id) tellApps(apps => apps.resyncUser(author_id));
     return { target_type: type, target_id: id, state, reports: count };
   };
 

@@ -39,13 +39,13 @@ export function addUserCommands(program: Command, { act, show, withDatabase }: C
 
   logged(onUser('ban', 'sign a user out everywhere and refuse their number')).action(
     async (id: string, options: ActionOptions) => {
-      const result = await act('ban', id, options, async (db, announcer) => {
+      const result = await act('ban', id, options, async (db, tellApps) => {
         const outcome = await banUser(db, id);
         if (outcome === 'already_banned') throw new SetupError(`${id} is already banned.`);
         if (outcome === 'no_account') {
           throw new SetupError(`There is no account ${id}. A deleted one keeps no number to ban.`);
         }
-        announcer.disconnectUser(id);
+        tellApps(apps => apps.disconnectUser(id));
         return { user_id: id, banned: true };
       });
       show(result, `Banned ${id}.`);

@@ -85,21 +85,21 @@ const insertList = step<{ id: string }>(`
 const qualifyIds = step(`
   UPDATE incoming SET ref = $id || '/' || local_id WHERE local_id IS NOT NULL`);
 
-/** Pairs rows with places one to one, among those that are still free. */
-const matchOn = (condition: string) =>
-  step(`
-    ANALYZE incoming, matches;
-    INSERT INTO matches
-    SELECT incoming.row, place.id FROM incoming JOIN places place ON ${condition}
-    WHERE NOT EXISTS (SELECT FROM matches WHERE matches.row = incoming.row)
-    ON CONFLICT DO NOTHING`);
-
 const SAME_ID = 'place.provider_ref = incoming.ref';
-const SAME_NAME_AND_POINT = 'place.import_key = incoming.import_key';
-// An unchanged place is recognised before an id is trusted, because sources get renumbered.
-const MATCHES = [`${SAME_ID} AND ${SAME_NAME_AND_POINT}`, SAME_NAME_AND_POINT, SAME_ID].map(
-  matchOn,
-);
+
+// The first pair to claim a row or a place keeps it. An unchanged name and point count for more
+// than an id, because sources get renumbered.
+const pairUp = step(`
+  ANALYZE incoming;
+  INSERT INTO matches SELECT row, id FROM (
+    SELECT row, place.id, CASE WHEN ${SAME_ID} THEN 1 ELSE 2 END AS rank
+    FROM incoming JOIN places place ON place.import_key = incoming.import_key
+    UNION ALL
+    SELECT row, place.id, 3 FROM incoming JOIN places place ON ${SAME_ID}
+    WHERE place.import_key IS DISTINCT FROM incoming.import_key
+  ) pairs
+  ORDER BY rank, row ON CONFLICT DO NOTHING;
+  ANALYZE matches`);
 
 const releaseReusedIds = step(`
   UPDATE places place SET provider_ref = NULL FROM incoming LEFT JOIN matches USING (row)
@@ -109,7 +109,7 @@ export async function matchWithPlaces(db: Queryable, fileName: string) {
   const list =
     (await selectList.first(db, { fileName })) ?? (await insertList.first(db, { fileName }));
   if (list) await qualifyIds.run(db, list);
-  for (const match of MATCHES) await match.run(db);
+  await pairUp.run(db);
   await releaseReusedIds.run(db);
 }
 
