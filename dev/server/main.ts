@@ -12,6 +12,7 @@ import { DATA_DIR, openDevStorage } from './devStorage';
 import { fakePushGateway } from './fakePushGateway';
 import { runCommand } from './runCommand';
 import { claimAddress, startSite } from './site';
+import { printText } from './smsInbox';
 
 const { empty, reset } = program
   .name('npm run dev --')
@@ -47,7 +48,7 @@ await runCommand(async () => {
     storage,
     pages: vite.middlewares,
     parts: { createPushGateway: fakePushGateway(console.log) },
-    onText: ({ digits, text }) => console.log(`Text to +${digits}: ${text}`),
+    onText: printText,
   });
   const stopped = stopRequested();
   console.log(`\nAskYonder is running at ${site.url}\nPress Ctrl-C to stop it.\n`);

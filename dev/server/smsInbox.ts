@@ -20,6 +20,9 @@ export interface TextMessage {
 const CODE = new RegExp(`(?<!\\d)\\d{${SIGN_IN.codeDigits}}(?!\\d)`);
 const digitsOf = (text: string) => text.replace(/@.*|\D/g, '');
 
+export const printText = ({ digits, text }: TextMessage) =>
+  console.log(`Text to +${digits}: ${text}`);
+
 interface InboxOptions {
   port?: number;
   onText?(text: TextMessage): void;

@@ -12,8 +12,14 @@ export interface PhoneOptions extends BrowserContextOptions {
   token?: string;
 }
 
+interface Surroundings {
+  browser: Browser;
+  server: Pick<TestServer, 'url' | 'clock'>;
+  errors: string[];
+}
+
 export async function openPhone(
-  { browser, server, errors }: { browser: Browser; server: TestServer; errors: string[] },
+  { browser, server, errors }: Surroundings,
   { conditions = {}, token, ...contextOptions }: PhoneOptions,
 ) {
   const localStorage = [

@@ -20,4 +20,8 @@ window.WebSocket = class extends WebSocket {
     if (link.signal.aborted) this.close();
     else link.signal.addEventListener('abort', () => this.close());
   }
+
+  override send(...data: Parameters<WebSocket['send']>) {
+    if (this.readyState < WebSocket.CLOSING) super.send(...data);
+  }
 };
