@@ -1,4 +1,4 @@
-import { MINUTE } from '@askyonder/core';
+import { SECOND } from '@askyonder/core';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import {
@@ -13,6 +13,8 @@ import {
 
 const server = serverForFile('memory');
 
+/** Short of the request timeout, so that only the schedule makes a request fail. */
+const TICK_MS = 14 * SECOND;
 const WIDTHS = [41, 42, 43, 44];
 const STEPS = [...WIDTHS.map(width => `photo ${width}`), 'POST /places', 'POST /posts'];
 
@@ -96,8 +98,9 @@ test('500 schedules of faults each end with exactly one post and all four photos
     );
     const phones = sends.map(send => send.phone);
     await settle(...phones);
-    for (let minute = 0; minute < 60 && !sends.every(send => send.isDone()); minute++) {
-      jest.advanceTimersByTime(MINUTE);
+    for (let tick = 0; tick < 100 && !sends.every(send => send.isDone()); tick++) {
+      for (const send of sends) if (send.isDone()) send.stop();
+      jest.advanceTimersByTime(TICK_MS);
       await Promise.all(sends.map(send => send.restartIfKilled()));
       await settle(...phones);
     }

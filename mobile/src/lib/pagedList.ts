@@ -1,6 +1,6 @@
 import { listOf, postSchema, type Page, type Post } from '@askyonder/core';
 import uniqBy from 'lodash/uniqBy';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { postTag } from './api';
 import { errorToShow, type ApiError } from './apiError';
 import { useRefresh } from './useRefresh';
@@ -57,17 +57,24 @@ export function usePagedList<Item extends { id: string }>(
   query: ListQuery<Item>,
   saved: Item[] = NOTHING_SAVED,
 ): PagedList<Item> {
-  const { currentData } = query;
+  const { currentData, isFetching, hasNextPage, fetchNextPage } = query;
   const fetched = useMemo(() => currentData && itemsOf(currentData), [currentData]);
   const items = fetched ?? saved;
+
+  // A page asked for during a refetch would be ignored, so the wish is kept until that is over.
+  const [wantsMore, setWantsMore] = useState(false);
+  useEffect(() => {
+    if (!wantsMore || isFetching) return;
+    setWantsMore(false);
+    if (hasNextPage) fetchNextPage();
+  }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
+
   return {
     ...useRefresh(query),
     items,
-    isLoading: query.isFetching && !fetched && saved.length === 0,
+    isLoading: isFetching && !fetched && saved.length === 0,
     error: errorToShow(query.error, items.length > 0),
-    loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-    },
-    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => setWantsMore(hasNextPage && !query.isFetchingNextPage),
+    isLoadingMore: wantsMore || query.isFetchingNextPage,
   };
 }

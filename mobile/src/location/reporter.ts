@@ -15,7 +15,8 @@ const RETRY_AFTER_SECONDS = 60;
 /** The server needs a position for these two kinds of notification, and for nothing else. */
 export function selectReportsPosition(state: RootState) {
   const prefs = state.cache.notificationPrefs;
-  return selectMayLocate(state) && prefs !== null && (prefs.arrival || prefs.nearby_events);
+  if (!prefs || !state.session.me?.rules_accepted) return false;
+  return selectMayLocate(state) && (prefs.arrival || prefs.nearby_events);
 }
 
 const reporter: Service = store => {

@@ -55,6 +55,15 @@ export const selectPublicPosts = createSelector([(state: RootState) => state.cac
     .filter(({ moderation }) => moderation === null || moderation.state === 'restored'),
 );
 
+/** Posts that have left the queue since the app started. */
+export const selectSentPosts = createSelector(
+  [selectPublicPosts, (state: RootState) => state.sending.sentAs],
+  (posts, sentAs) => {
+    const ids = Object.values(sentAs);
+    return posts.filter(post => ids.includes(post.id));
+  },
+);
+
 /** Ignores the time filter, which an unsent post always passes. */
 export const postsInView = (posts: Post[], { bbox, kind }: MapSearch) =>
   posts.filter(post => (!kind || post.kind === kind) && boxContains(bbox, post.place));

@@ -1,4 +1,5 @@
 import { MINUTE, type Cluster, type MapReply, type Pin, type Post } from '@askyonder/core';
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 import { useEffect, useMemo } from 'react';
@@ -7,12 +8,14 @@ import { mapApi, type MapSearch } from '../lib/map';
 import { useIsOffline } from '../store/connection';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsInUse } from '../store/phoneState';
+import type { RootState } from '../store/types';
 import {
   pinOf,
   postsInView,
   postsMatching,
   selectPublicPosts,
   selectQueuedPosts,
+  selectSentPosts,
 } from './localPosts';
 import { saveBehindPins } from './saveBehindPins';
 import { useMapSearch } from './useMapSearch';
@@ -45,6 +48,21 @@ function provisionalReply(
   return { pins, clusters, truncated: false };
 }
 
+/** Waiting posts, and those sent too lately for the reply, whose pins would otherwise blink. */
+function selectOwnPins(
+  state: RootState,
+  reply: MapReply,
+  search: MapSearch,
+  now: number,
+): MapPin[] {
+  const waiting = postsInView(selectQueuedPosts(state), search);
+  const sent = reply.clusters.length > 0 ? [] : postsMatching(selectSentPosts(state), search, now);
+  return [
+    ...waiting.map(post => ({ ...pinOf(post, now), dimmed: false, waiting: true })),
+    ...differenceBy(sent, reply.pins, 'id').map(post => pinOf(post, now)),
+  ];
+}
+
 export function useMapResults() {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
@@ -66,16 +84,8 @@ export function useMapResults() {
     () => reply ?? provisionalReply(saved ?? [], last, search, now),
     [reply, saved, last, search, now],
   );
-  const waiting = useAppSelector(
-    state =>
-      postsInView(selectQueuedPosts(state), search).map((post): MapPin => ({
-        ...pinOf(post, now),
-        dimmed: false,
-        waiting: true,
-      })),
-    isEqual,
-  );
-  const pins = useMemo(() => unionBy<MapPin>(waiting, shown.pins, 'id'), [waiting, shown.pins]);
+  const own = useAppSelector(state => selectOwnPins(state, shown, search, now), isEqual);
+  const pins = useMemo(() => unionBy<MapPin>(own, shown.pins, 'id'), [own, shown.pins]);
 
   return { ...shown, pins, isLoading: isFetching && !reply, error: errorToShow(error, true) };
 }

@@ -1,0 +1,371 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR } from '@askyonder/core';
+import { HOME_CITY } from '@askyonder/dev/map/homeCity';
+import { useNotificationPrefsQuery, useUpdateNotificationPrefsMutation } from '../src/lib/me';
+import {
+  useFollowedPlaces,
+  usePlacePage,
+  usePlacePosts,
+  usePlaceSearch,
+  useSetFollowingMutation,
+} from '../src/lib/places';
+import { postsApi, useDeletePostMutation, useSetMeTooMutation } from '../src/lib/posts';
+import { useBlockedUsers, useSetBlockedMutation } from '../src/lib/users';
+import { useActivity, useEvents, useMapPosts, useMyPosts } from '../src/offline/lists';
+import { usePostDraft } from '../src/offline/useDraft';
+import { useMapResults } from '../src/offline/useMapResults';
+import { usePostDetail } from '../src/offline/usePostDetail';
+import { usePostsByIds } from '../src/offline/usePostsByIds';
+import { useIsOffline } from '../src/store/connection';
+import { filtersChanged, viewportChanged } from '../src/store/mapState';
+import { placeSearched } from '../src/store/preferences';
+import {
+  answer,
+  eventually,
+  newPlace,
+  psaDraft,
+  publish,
+  refusal,
+  serverForFile,
+  settle,
+  signedInApp,
+  travel,
+} from './support/harness';
+
+const server = serverForFile('postgres');
+
+const ids = items => items.map(item => item.id);
+const viewOf = ({ lat, lon }) =>
+  viewportChanged({
+    center: { lat, lon },
+    zoom: 15,
+    bbox: [lon - 0.01, lat - 0.01, lon + 0.01, lat + 0.01],
+  });
+const eventIn = (ms: number) => ({
+  kind: 'event',
+  title: 'Night market',
+  starts_at: new Date(Date.now() + ms).toISOString(),
+});
+
+let townsUsed = 0;
+
+/** An app whose map shows a town that no other test posts in, and a neighbour who does. */
+async function appInTown() {
+  const at = { lat: ++townsUsed, lon: 20 };
+  const { app, phone, person } = await signedInApp(server);
+  const neighbour = await server.signIn('Bea');
+  app.dispatch(viewOf(at));
+
+  async function restartOffline() {
+    await settle(phone);
+    phone.link.setConnected(false);
+    const restarted = await app.restart();
+    restarted.dispatch(viewOf(at));
+    return restarted;
+  }
+  const postHere = (fields = {}) => publish(neighbour, { at, ...fields });
+  return { app, phone, person, neighbour, at, postHere, restartOffline };
+}
+
+describe('the map', () => {
+  test('shows saved pins offline, filters them, ages them and opens their previews', async () => {
+    const { app, postHere, restartOffline } = await appInTown();
+    const question = await postHere();
+    const psa = await postHere({ kind: 'psa', psa_category: 'sale' });
+    app.render(useMapResults);
+    const offline = await restartOffline();
+    function pinsWith(filters) {
+      offline.dispatch(filtersChanged({ kind: null, window: '5d', ...filters }));
+      const { pins, error } = offline.render(useMapResults).result.current;
+      expect(error).toBeNull();
+      return pins.map(pin => pin.kind + (pin.dimmed ? ', dimmed' : '')).sort();
+    }
+
+    expect(pinsWith({})).toEqual(['psa', 'question']);
+    expect(ids(offline.render(() => useMapPosts()).result.current.items)).toEqual([
+      psa.id,
+      question.id,
+    ]);
+    expect(offline.render(() => usePostsByIds([psa.id])).result.current.posts).toMatchObject([
+      { body: psa.body },
+    ]);
+    expect(pinsWith({ kind: 'psa' })).toEqual(['psa']);
+
+    travel(server, 2 * DAY + HOUR);
+    expect(pinsWith({})).toEqual(['psa, dimmed', 'question']);
+    expect(pinsWith({ window: 'now' })).toEqual([]);
+    travel(server, 3 * DAY);
+    expect(pinsWith({})).toEqual([]);
+  });
+
+  test('draws saved pins before any reply, keeps them while panning, and cancels stale requests', async () => {
+    const { app, phone, at, postHere } = await appInTown();
+    const post = await postHere();
+    app.render(useMapResults);
+    await settle(phone);
+    phone.link.interfere(() => new Promise(() => undefined));
+
+    const restarted = await app.restart();
+    restarted.dispatch(viewOf(at));
+    const drawn = [];
+    restarted.render(() => drawn.push(ids(useMapResults().pins).join()));
+    await settle(phone);
+    const stale = app.calls('GET /map').at(-1);
+    restarted.dispatch(viewOf({ ...at, lon: at.lon + 0.001 }));
+
+    await eventually(() => expect(stale.signal.aborted).toBe(true));
+    expect(new Set(drawn)).toEqual(new Set([post.id]));
+    expect(restarted.render(useIsOffline).result.current).toBe(false);
+  });
+
+  test('hears of new and removed posts, and stops saving the removed', async () => {
+    const { app, neighbour, postHere } = await appInTown();
+    const { result: map } = app.render(useMapResults);
+    await eventually(() => expect(map.current.isLoading).toBe(false));
+
+    const post = await postHere();
+    await eventually(() => expect(Object.keys(app.getState().cache.posts)).toEqual([post.id]));
+    expect(ids(map.current.pins)).toEqual([post.id]);
+
+    await neighbour.delete(`/posts/${post.id}`);
+    await eventually(() => expect(app.getState().cache.posts).toEqual({}));
+    expect(map.current.pins).toEqual([]);
+  });
+
+  test('shows a waiting post, and one pin for it all the way to being sent', async () => {
+    const { app, phone, at } = await appInTown();
+    const drawn = [];
+    app.render(() => drawn.push(useMapResults().pins));
+    await settle(phone);
+    phone.link.setConnected(false);
+    await app.post(psaDraft({ place: newPlace(at) }));
+    await eventually(() => expect(drawn.at(-1)).toMatchObject([{ waiting: true }]));
+    drawn.length = 0;
+
+    phone.link.setConnected(true);
+
+    await eventually(() => expect(drawn.at(-1)[0].waiting).toBeUndefined());
+    expect(new Set(drawn.map(pins => pins.length))).toEqual(new Set([1]));
+  });
+});
+
+test('opened posts, Events and Activity can be read offline, and events still end', async () => {
+  const { app, person, neighbour, at, postHere, restartOffline } = await appInTown();
+  const [later, sooner] = [await postHere(eventIn(3 * DAY)), await postHere(eventIn(DAY))];
+  const own = await publish(person, { at });
+  await answer(neighbour, own.id);
+  const useScreens = () => ({
+    detail: usePostDetail(own.id),
+    events: useEvents(),
+    activity: useActivity(),
+    mine: useMyPosts(),
+  });
+  app.render(useScreens);
+
+  const offline = await restartOffline();
+
+  const { detail, events, activity, mine } = offline.render(useScreens).result.current;
+  expect(detail).toMatchObject({
+    hasAnswers: true,
+    post: { answers: [{ body: 'Yes, until six' }] },
+  });
+  expect([events, activity, mine].map(list => ids(list.items))).toEqual([
+    [sooner.id, later.id],
+    [own.id],
+    [own.id],
+  ]);
+  expect(offline.render(() => usePostDetail(later.id)).result.current).toMatchObject({
+    hasAnswers: false,
+    post: { title: 'Night market' },
+  });
+  const { result: unknown } = offline.render(usePostDetail, randomUUID());
+  await eventually(() =>
+    expect(unknown.current).toMatchObject({ isGone: false, error: { code: 'offline' } }),
+  );
+
+  travel(server, 2 * DAY);
+  expect(ids(offline.render(useEvents).result.current.items)).toEqual([later.id]);
+});
+
+test('3 MB of pins leave the cache under 1 MB, with the opened post and the draft still there', async () => {
+  const { app, phone, postHere, restartOffline } = await appInTown();
+  const opened = await postHere();
+  const editor = app.render(() => usePostDraft('psa')).result.current;
+  editor.save({ ...editor.initial, body: 'Still here' });
+  app.render(() => usePostDetail(opened.id));
+  await settle(phone);
+  let bytesServed = 0;
+  phone.link.interfere(async (request, passOn) => {
+    const asked = new URL(request.url).searchParams.get('ids')?.split(',');
+    if (!asked) return passOn();
+    const items = asked.map(id => ({ ...opened, id, body: '公园'.repeat(150) }));
+    const body = JSON.stringify({ items, next_cursor: null });
+    bytesServed += Buffer.byteLength(body);
+    return { status: 200, body, retryAfter: null };
+  });
+
+  while (bytesServed < 3e6) {
+    await app.dispatch(
+      postsApi.endpoints.postsByIds.initiate(Array.from({ length: 100 }, () => randomUUID())),
+    );
+  }
+  const restarted = await restartOffline();
+
+  expect(phone.disk.storedBytes()).toBeLessThan(1e6);
+  expect(Object.keys(restarted.getState().cache.posts).length).toBeGreaterThan(200);
+  expect(restarted.getState().cache.posts[opened.id]).toBeDefined();
+  expect(restarted.render(() => usePostDraft('psa')).result.current.initial.body).toBe(
+    'Still here',
+  );
+});
+
+test.each([
+  ['does not answer', () => Promise.reject(new Error('Network request failed'))],
+  ['is behind a Wi-Fi login page', async () => ({ status: 200, body: '<html>', retryAfter: null })],
+  ['is behind a proxy that refuses', async () => ({ status: 401, body: 'No', retryAfter: null })],
+])('a server that %s counts as offline, until it is back', async (_, interference) => {
+  const { app, phone, postHere } = await appInTown();
+  const post = await postHere();
+  phone.link.interfere(interference);
+  const { result } = app.render(() => ({
+    isOffline: useIsOffline(),
+    pins: ids(useMapResults().pins),
+  }));
+  await eventually(() => expect(result.current).toEqual({ isOffline: true, pins: [] }));
+
+  phone.link.interfere();
+
+  await eventually(() => expect(result.current).toEqual({ isOffline: false, pins: [post.id] }));
+});
+
+test('place search falls back on recent places offline', async () => {
+  const { app, phone, neighbour } = await appInTown();
+  const cafe = await neighbour.post('/places', newPlace({ name: 'Café Sol' }));
+  await neighbour.post('/places', newPlace({ name: 'Café Luna' }));
+  const { result: search } = app.render(() => usePlaceSearch('cafe', HOME_CITY));
+  await eventually(() => expect(search.current.places).toHaveLength(2));
+  app.dispatch(placeSearched(newPlace()));
+  app.dispatch(placeSearched(cafe));
+
+  phone.link.setConnected(false);
+
+  await eventually(() =>
+    expect(search.current).toEqual({ places: [cafe], isLoading: false, error: null }),
+  );
+});
+
+describe('an open Detail', () => {
+  test('shows an answer once after the server has restarted three times', async () => {
+    const { app, phone, neighbour, postHere } = await appInTown();
+    const post = await postHere();
+    const { result: detail } = app.render(() => usePostDetail(post.id));
+    for (let restart = 0; restart < 3; restart++) {
+      await settle(phone);
+      await server.restart();
+      const reads = app.calls(`GET /posts/${post.id}`).length;
+      await eventually(() =>
+        expect(app.calls(`GET /posts/${post.id}`).length).toBeGreaterThan(reads),
+      );
+    }
+    await settle(phone);
+
+    const sent = await answer(neighbour, post.id);
+
+    await eventually(() => expect(ids(detail.current.post.answers)).toEqual([sent.id]));
+  });
+
+  test('catches up after airplane mode, hears its room again, and says when its post is gone', async () => {
+    const { app, phone, neighbour, postHere } = await appInTown();
+    const post = await postHere();
+    const { result: detail } = app.render(() => usePostDetail(post.id));
+    await settle(phone);
+    phone.link.setConnected(false);
+    await answer(neighbour, post.id);
+
+    phone.link.setConnected(true);
+    await eventually(() => expect(detail.current.post.answers).toHaveLength(1));
+    await settle(phone);
+    await neighbour.delete(`/posts/${post.id}`);
+
+    await eventually(() =>
+      expect(detail.current).toMatchObject({ isGone: true, post: null, error: null }),
+    );
+    expect(app.getState().cache.posts).toEqual({});
+  });
+});
+
+describe('a change made here', () => {
+  test('shows at once, and is undone when the server refuses it', async () => {
+    const { app, phone, postHere } = await appInTown();
+    const { id: postId, place_id: placeId } = await postHere();
+    const { result: shown } = app.render(() => {
+      const [{ post }, { place }] = [usePostDetail(postId), usePlacePage(placeId)];
+      return [
+        post?.following,
+        place?.follower_count,
+        post?.me_too_count,
+        useNotificationPrefsQuery().data?.arrival,
+      ];
+    });
+    const [[follow], [meToo], [setPrefs]] = app.render(() => [
+      useSetFollowingMutation(),
+      useSetMeTooMutation(),
+      useUpdateNotificationPrefsMutation(),
+    ]).result.current;
+    await eventually(() => expect(shown.current).toEqual([false, 0, 0, true]));
+    await settle(phone);
+    let refuse;
+    const refused = new Promise(resolve => (refuse = resolve));
+    phone.link.interfere(() => refused);
+
+    follow({ placeId, following: true });
+    meToo({ postId, meToo: true });
+    setPrefs({ arrival: false });
+    await eventually(() => expect(shown.current).toEqual([true, 1, 1, false]));
+
+    refuse(refusal(429, 'rate_limited'));
+    await eventually(() => expect(shown.current).toEqual([false, 0, 0, true]));
+  });
+
+  test('reaches every list', async () => {
+    const { app, neighbour, postHere } = await appInTown();
+    const { place } = await postHere();
+    const { result: counts } = app.render(() => ({
+      activity: useActivity().items.length,
+      mine: useMyPosts().items.length,
+      place: usePlacePosts(place.id).items.length,
+      map: useMapPosts().items.length,
+      follows: useFollowedPlaces().items.length,
+      blocks: useBlockedUsers().items.length,
+    }));
+    const [[follow], [block], [remove]] = app.render(() => [
+      useSetFollowingMutation(),
+      useSetBlockedMutation(),
+      useDeletePostMutation(),
+    ]).result.current;
+    const shows = expected => eventually(() => expect(counts.current).toMatchObject(expected));
+
+    await follow({ placeId: place.id, following: true });
+    await shows({ activity: 1, follows: 1 });
+    const { id } = await app.post(psaDraft({ place, placeIsNew: false }));
+    await shows({ activity: 2, mine: 1, place: 2, map: 2 });
+    await block({ userId: neighbour.id, blocked: true });
+    await shows({ activity: 1, place: 1, map: 1, blocks: 1 });
+    await remove(id);
+    await shows({ activity: 0, mine: 0, place: 0, map: 0 });
+    expect(app.getState().cache.posts).toEqual({});
+  });
+});
+
+test('a long list comes page by page', async () => {
+  const { app, postHere } = await appInTown();
+  const { place_id } = await postHere();
+  await Promise.all(Array.from({ length: 22 }, () => postHere({ place_id })));
+  const { result: list } = app.render(() => usePlacePosts(place_id));
+  await eventually(() => expect(list.current.items).toHaveLength(20));
+
+  list.current.refresh();
+  list.current.loadMore();
+
+  await eventually(() => expect(list.current.items).toHaveLength(23));
+});
