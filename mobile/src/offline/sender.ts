@@ -6,6 +6,7 @@ import { observe } from '../store/observe';
 import type { RootState, Service } from '../store/types';
 import { deliver, retract } from './deliver';
 import { delivered, findQueued, itemMoved } from './outbox';
+import { saveOutbox } from './persistence';
 import type { QueuedItem } from './queueTypes';
 import { pauseChanged } from './sending';
 
@@ -55,6 +56,7 @@ export const sendQueue: Service = store => {
 
     dispatch(itemMoved({ id, state: 'sending' }));
     try {
+      await dispatch(saveOutbox());
       const sentAs = await dispatch(deliver({ writing: item, checkpoint }));
       failures = 0;
       // An editor that opened meanwhile still needs the item and its files.
