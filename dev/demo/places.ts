@@ -7,10 +7,14 @@ import type { Pool } from 'pg';
 import { HOME_CITY } from '../map/homeCity';
 import { montevideoPlaces } from '../map/montevideo';
 
-/** Fills an empty place table with the named places of the demo map. */
+const ANY_CITY_PLACE = `
+  SELECT FROM places WHERE ST_DWithin(geog, ST_MakePoint($1, $2)::geography, 100) LIMIT 1`;
+
+/** Imports the named places of the demo map, once. */
 export const loadPlaces = (databaseUrl: string) =>
   withConnection(databaseUrl, async db => {
-    if ((await db.query('SELECT FROM places LIMIT 1')).rowCount) return;
+    const loaded = await db.query(ANY_CITY_PLACE, [HOME_CITY.lon, HOME_CITY.lat]);
+    if (loaded.rowCount) return;
     const features = montevideoPlaces().map(({ id, tags, point }) => ({
       type: 'Feature',
       id,
@@ -30,9 +34,7 @@ export async function searchPlaces(db: Pool, query: string) {
 }
 
 export async function findPlace(db: Pool, name: string) {
-  // The city's bike stations are named after the landmarks beside them.
-  const named = (await searchPlaces(db, name)).filter(place => place.name === name);
-  const place = named.find(({ category }) => !category?.startsWith('bicycle')) ?? named[0];
+  const place = (await searchPlaces(db, name)).find(found => found.name === name);
   if (!place) throw new Error(`Montevideo has no place named ${name}`);
   return place;
 }

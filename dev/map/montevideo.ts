@@ -1,7 +1,8 @@
-import { pointInside, type Point } from '@askyonder/core';
+import type { Point } from '@askyonder/core';
+import { pointFromGeometry } from '@askyonder/server/importer/coordinates';
 import { VectorTile } from '@mapbox/vector-tile';
 import { area } from '@turf/area';
-import type { Geometry, Position } from 'geojson';
+import type { Geometry } from 'geojson';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -74,41 +75,25 @@ let elements: OsmElement[] | undefined;
 export const montevideoElements = () =>
   (elements ??= readdirSync(TILE_FOLDER).flatMap(file => [...readTile(file)]));
 
-const toPoint = ([lon = 0, lat = 0]: Position = []): Point => ({ lon, lat });
-
-function pointOn(geometry: Geometry): Point {
-  switch (geometry.type) {
-    case 'Point':
-      return toPoint(geometry.coordinates);
-    case 'MultiPoint':
-    case 'LineString':
-      return toPoint(geometry.coordinates[0]);
-    case 'MultiLineString':
-      return toPoint(geometry.coordinates[0]?.[0]);
-    case 'Polygon':
-      return pointInside((geometry.coordinates[0] ?? []).slice(1).map(toPoint));
-    case 'MultiPolygon':
-      return pointOn({ type: 'Polygon', coordinates: geometry.coordinates[0] ?? [] });
-    case 'GeometryCollection':
-      throw new Error('A vector tile holds no geometry collections');
-  }
-}
-
 /** The city's squares are mapped as lawns with a name. */
 const isSquare = (tags: Tags) => ['grass', 'recreation_ground'].includes(tags.landuse ?? '');
 
-const isPlace = (tags: Tags) => tags.name && (hasAny(tags, PLACE_KEYS) || isSquare(tags));
+// Bike stations bear the names of the landmarks beside them, and would be mistaken for those.
+const isPlace = (tags: Tags) =>
+  tags.name && tags.amenity !== 'bicycle_rental' && (hasAny(tags, PLACE_KEYS) || isSquare(tags));
+
+function asPlace({ id, tags, geometry }: OsmElement): OsmPlace[] {
+  const point = pointFromGeometry(geometry);
+  if (typeof point === 'string') return [];
+  const park = isSquare(tags) && { leisure: 'park' };
+  return [{ id, tags: { ...park, ...tags }, point, areaM2: area(geometry) }];
+}
 
 /** Every named shop, park, venue and the like, once each. */
-export function montevideoPlaces(): OsmPlace[] {
+export function montevideoPlaces() {
   const smallestFirst = montevideoElements()
     .filter(({ tags }) => isPlace(tags))
-    .map(({ id, tags, geometry }) => ({
-      id,
-      tags: isSquare(tags) ? { leisure: 'park', ...tags } : tags,
-      point: pointOn(geometry),
-      areaM2: area(geometry),
-    }))
+    .flatMap(asPlace)
     .sort((a, b) => a.areaM2 - b.areaM2);
   return [...new Map(smallestFirst.map(place => [place.id, place])).values()];
 }

@@ -9,6 +9,19 @@ import { openMaps } from './openMaps';
 
 setWorkerUrl(workerUrl);
 
+/** A screen that is further back has no size here. Its map keeps its own, as on a phone. */
+function followSize(map: GlMap, container: HTMLElement) {
+  const canvas = map.getCanvas();
+  const observer = new ResizeObserver(() => {
+    const fits =
+      canvas.clientWidth === container.clientWidth &&
+      canvas.clientHeight === container.clientHeight;
+    if (!fits) map.resize();
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
+}
+
 function createMap(container: HTMLElement, props: { current: MapViewProps }) {
   const map = new GlMap({
     container,
@@ -18,12 +31,14 @@ function createMap(container: HTMLElement, props: { current: MapViewProps }) {
     dragRotate: false,
     boxZoom: false,
     maxPitch: 0,
+    trackResize: false,
+    // Fading labels redraws the map many times over, which is slow without a graphics card.
+    fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
 
   function reportViewport() {
-    // A screen that is further back has no size here, while on a phone it keeps its own.
     if (container.clientWidth === 0) return;
     const [[west, south], [east, north]] = map.getBounds().toArray();
     props.current.onViewportChange?.({
@@ -44,6 +59,7 @@ function createMap(container: HTMLElement, props: { current: MapViewProps }) {
     const { data } = await map.loadImage(String(props.current.images[name]));
     if (openMaps.has(map) && !map.hasImage(name)) map.addImage(name, data);
   });
+  followSize(map, container);
   reportViewport();
   return map;
 }
