@@ -44,10 +44,9 @@ describe('settings', () => {
 });
 
 describe('a start that fails says how to fix it:', () => {
-  test('a busy port', async () => {
-    await expect(startWith({ PORT: new URL(app.server().url).port })).rejects.toThrow(
-      /in use.*PORT/,
-    );
+  test.each(['PORT', 'METRICS_PORT'])('a busy %s', async name => {
+    const { port } = new URL(app.server().url);
+    await expect(startWith({ [name]: port })).rejects.toThrow(new RegExp(`in use.*set ${name}`));
   });
 
   test('an unreachable database', async () => {

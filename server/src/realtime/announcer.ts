@@ -4,34 +4,30 @@ import {
   type Point,
   type RoomEvent,
   type RoomEventIds,
+  type ServerEvents,
 } from '@askyonder/core';
+import type { Server } from 'socket.io';
 
 /** A post's ids, and the point that decides which map views hear of it. */
 export type PostAddress = RoomEventIds & Point;
 
-interface Audience {
-  emit(event: RoomEvent | 'resync', ...ids: [RoomEventIds] | []): unknown;
-  disconnectSockets(close: boolean): void;
-}
-
 export const userRoom = (userId: string) => `user:${userId}`;
 export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
 
-/** Speaks to open apps, through a Socket.IO server or, outside one, its PostgreSQL emitter. */
-export const createAnnouncer = (everyone: Audience & { to(rooms: string[]): Audience }) => ({
+/** Speaks to open apps, on every server. */
+export const createAnnouncer = (io: Pick<Server<object, ServerEvents>, 'to' | 'emit'>) => ({
   announce(event: RoomEvent, { post_id, place_id, answer_id, lat, lon }: PostAddress) {
     const cells = event.startsWith('post:') ? cellRoomsAt({ lat, lon }) : [];
-    everyone.to([placeRoom(place_id), ...cells]).emit(event, { post_id, place_id, answer_id });
+    io.to([placeRoom(place_id), ...cells]).emit(event, { post_id, place_id, answer_id });
   },
   resyncUser(userId: string) {
-    everyone.to([userRoom(userId)]).emit('resync');
+    io.to(userRoom(userId)).emit('resync');
   },
   resyncEveryone() {
-    everyone.emit('resync');
+    io.emit('resync');
   },
-  disconnectSession: (sessionId: string) =>
-    everyone.to([sessionRoom(sessionId)]).disconnectSockets(true),
-  disconnectUser: (userId: string) => everyone.to([userRoom(userId)]).disconnectSockets(true),
+  disconnectSession: (sessionId: string) => io.to(sessionRoom(sessionId)).disconnectSockets(true),
+  disconnectUser: (userId: string) => io.to(userRoom(userId)).disconnectSockets(true),
 });
 
 export type Announcer = ReturnType<typeof createAnnouncer>;

@@ -67,7 +67,7 @@ export function joinCluster(io: SocketServer, { databaseUrl, logger, onRecovered
     },
     async leave() {
       clearInterval(watch);
-      await io.close();
+      await io.sockets.adapter.close();
       // Waits behind the events still to be sent, which ending the pool would drop.
       await ping(sending).catch(() => false);
       held?.release(true);

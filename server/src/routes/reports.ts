@@ -25,7 +25,7 @@ async function tellModerator({ target_type, target_id }: NewReport, parts: Parts
         `${REPORTERS_TO_HIDE} people reported the ${target_type} ${target_id}.`,
         'It stays hidden until you uphold or dismiss their reports:',
         '',
-        '  npm run console -- reports list',
+        `  npm run console -- reports show ${target_id}`,
       ].join('\n'),
     })
     .catch((err: unknown) => parts.logger.error({ err }, 'Could not email the moderator'));
