@@ -1,7 +1,16 @@
 import { EVENT_RADIUS_KM } from '@askyonder/core';
 import { INITIAL_PREFS, NEARBY_EVENTS, POSITION_LIFETIME_MS } from '../notifications/rules';
 import { columns } from './json';
-import { ago, notBanned, pointOf, raiseNotifications, wants, within } from './notificationSql';
+import {
+  ago,
+  isDeleted,
+  mayBeAt,
+  notBanned,
+  pointOf,
+  raiseNotifications,
+  wants,
+  within,
+} from './notificationSql';
 import { statement } from './statement';
 import { isPublic, notBlocked } from './visibility';
 
@@ -22,9 +31,9 @@ const NEIGHBOURS = `near AS (
   SELECT user_id, (array_agg(post_id))[1:${NEARBY_EVENTS.max}] AS events FROM (
     SELECT neighbour.user_id, post.id AS post_id FROM post, LATERAL (
       SELECT user_id FROM positions LEFT JOIN notification_prefs prefs USING (user_id)
-      WHERE post.kind = 'event' AND ${within('geog', pointOf('post'), EVENT_RADIUS_KM.max * 1000)}
+      WHERE post.kind = 'event' AND ${within('geog', 'post.point', EVENT_RADIUS_KM.max * 1000)}
         AND fixed_at > ${ago(POSITION_LIFETIME_MS)} AND prefs.nearby_events IS NOT false
-        AND ${within('geog', pointOf('post'), `coalesce(prefs.event_radius_km, ${INITIAL_PREFS.event_radius_km}) * 1000`)}
+        AND ${within('geog', 'post.point', `coalesce(prefs.event_radius_km, ${INITIAL_PREFS.event_radius_km}) * 1000`)}
         AND ${isAudienceOf('post', 'user_id')} OFFSET 0) neighbour
     EXCEPT TABLE followed) unfollowed
   GROUP BY user_id)`;
@@ -51,9 +60,10 @@ const NEWS = `news (user_id, kind, post_id, answer_id, level) AS (
     SELECT author_id AS user_id FROM posts WHERE id = answer.post_id
     UNION SELECT user_id FROM me_toos WHERE post_id = answer.post_id) waiting
   WHERE answer.task = 'answer' AND ${isAudienceOf('answer', 'waiting.user_id')}
-    AND ${wants('waiting.user_id', 'my_answers')}
+    AND ${wants('waiting.user_id', 'my_answers')} AND NOT ${isDeleted('waiting.user_id')}
   UNION ALL
-  SELECT author_id, 'tip', post_id, id, NULL FROM answer WHERE answer.task = 'tip'
+  SELECT author_id, 'tip', post_id, id, NULL FROM answer
+  WHERE answer.task = 'tip' AND NOT ${isDeleted('author_id')}
   UNION ALL
   SELECT user_id, 'level', NULL, NULL, level FROM task
   WHERE kind = 'level' AND NOT EXISTS (
@@ -70,7 +80,7 @@ export const fanOut = statement<{ tasks: number; notifications: number; waves: n
       SELECT id FROM notification_tasks ORDER BY id LIMIT $limit FOR UPDATE SKIP LOCKED))
     RETURNING *
   ), post AS MATERIALIZED (
-    SELECT id, kind, author_id, place_id, lat, lon FROM posts post
+    SELECT id, kind, author_id, place_id, ${pointOf('post')} AS point FROM posts post
     WHERE id = ANY (ARRAY(SELECT post_id FROM task WHERE kind = 'post'))
       AND ${isPublic('post')} AND expires_at > $now AND ${notBanned('post.author_id')}
   ), answer AS MATERIALIZED (
@@ -78,8 +88,11 @@ export const fanOut = statement<{ tasks: number; notifications: number; waves: n
       SELECT id, post_id, author_id FROM answers answer
       WHERE id = task.answer_id AND ${isPublic('answer')} OFFSET 0) answer
   ), wave AS (
-    INSERT INTO waves (post_id, due_at) SELECT id, $now FROM post WHERE kind = 'question'
-    ON CONFLICT DO NOTHING RETURNING 1
+    INSERT INTO waves (post_id, due_at) SELECT id, $now FROM post
+    WHERE kind = 'question' AND (
+      SELECT EXISTS (SELECT FROM positions WHERE ${mayBeAt('positions', 'place')})
+      FROM places place WHERE place.id = post.place_id)
+    RETURNING 1
   ), ${FOLLOWERS}, ${NEIGHBOURS}, ${ALLOWANCES}, ${NEWS}, raised AS (
     ${raiseNotifications('news', columns('news', 'kind', 'post_id', 'answer_id', 'level'))}
     RETURNING 1

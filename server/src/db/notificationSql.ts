@@ -1,5 +1,5 @@
 // The rules that the notification statements share. Arguments are table aliases or expressions.
-import { ARRIVAL, type NOTIFICATION_TOGGLES } from '@askyonder/core';
+import { ARRIVAL, PRESENCE, type NOTIFICATION_TOGGLES } from '@askyonder/core';
 import { WAVE } from '../notifications/rules';
 import type { Fields } from './json';
 import { isOpenQuestion, isPublic, visibleTo } from './visibility';
@@ -16,6 +16,8 @@ export const within = (a: string, b: string, metres: number | string) =>
 
 export const wants = (user: string, toggle: (typeof NOTIFICATION_TOGGLES)[number]) =>
   `NOT EXISTS (SELECT FROM notification_prefs prefs WHERE prefs.user_id = ${user} AND NOT prefs.${toggle})`;
+
+export const isDeleted = (user: string) => `(SELECT deleted FROM users WHERE users.id = ${user})`;
 
 export const notBanned = (user: string) =>
   `NOT EXISTS (SELECT FROM bans WHERE bans.user_id = ${user})`;
@@ -35,6 +37,12 @@ export const isAnswered = (post: string) => `EXISTS (
 /** Whether a position still says where someone is standing. */
 export const isCurrent = (position: string) =>
   `(${position}.precise AND ${position}.fixed_at >= ${ago(WAVE.maxPositionAgeMs)})`;
+
+/** SQL only narrows the search, to a little more than core's rule of presence can accept. */
+export const REACH_M = PRESENCE.radiusM + 1;
+
+export const mayBeAt = (position: string, place: string) => `(${isCurrent(position)}
+  AND ${within(`${position}.geog`, `coalesce(${place}.outline, ${place}.geog)`, REACH_M)})`;
 
 /**
  * Whether an arrival alert may bring this question to someone. The ledger is read through

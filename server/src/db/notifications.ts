@@ -92,15 +92,13 @@ export async function claimDeliveries(db: Queryable, batch: { now: Date; limit: 
 // A locked row is being read, deleted or sent again, and none of those needs this mark.
 const clearSendAt = statement(`
   UPDATE notifications SET send_at = NULL WHERE ctid = ANY (ARRAY(
-    SELECT (
-      SELECT ctid FROM notifications note
-      WHERE (note.user_id, note.created_at, note.id) = (sent.user_id, sent.created_at, sent.id)
-      FOR UPDATE SKIP LOCKED)
-    FROM unnest($readers::uuid[], $times::timestamptz[], $ids::uuid[]) sent (user_id, created_at, id)))`);
+    SELECT ctid FROM notifications
+    WHERE user_id = ANY ($readers) AND created_at >= $oldest AND id = ANY ($ids)
+    FOR UPDATE SKIP LOCKED))`);
 
 export const markSent = (db: Queryable, sent: Delivery[]) =>
   clearSendAt.run(db, {
     readers: sent.map(({ user_id }) => user_id),
-    times: sent.map(({ notification }) => notification.created_at),
+    oldest: sent.map(({ notification }) => notification.created_at).sort()[0],
     ids: sent.map(({ notification }) => notification.id),
   });

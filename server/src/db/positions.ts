@@ -1,4 +1,4 @@
-import { ARRIVAL, PRESENCE, type Point, type Region } from '@askyonder/core';
+import { ARRIVAL, type Point, type Region } from '@askyonder/core';
 import { columns, jsonObject } from './json';
 import { needsPosition } from './notificationPrefs';
 import {
@@ -9,24 +9,24 @@ import {
   mayBeAsked,
   pointOf,
   raiseNotifications,
+  REACH_M,
   wants,
   within,
 } from './notificationSql';
 import { statement } from './statement';
 import { notBlocked } from './visibility';
 
-/** SQL only narrows the search, to a little more than core's rule of presence can accept. */
-export const REACH_M = PRESENCE.radiusM + 1;
 /** An area whose edge is this close is a region, however far away its pin is. */
 const AREA_EDGE_M = 500;
 
-export interface QuestionInReach {
+interface QuestionInReach {
   id: string;
   /** The people who were already there are being asked in waves, or no longer need to be. */
   left_to_waves: boolean;
 }
 
-const HERE = 'ST_MakePoint($lon, $lat)::geography';
+// As a subquery it is worked out once, rather than for each row.
+const HERE = '(SELECT ST_MakePoint($lon, $lat)::geography)';
 
 const isOnOffer = (post: string) => `${isAsking(post)} AND ${notBlocked(`${post}.author_id`)}`;
 

@@ -1,10 +1,10 @@
 import { ARRIVAL, DAY, MINUTE } from '@askyonder/core';
 import { NEARBY_EVENTS, POSITION_LIFETIME_MS } from '../notifications/rules';
-import { ago } from './notificationSql';
+import { ago, isDeleted } from './notificationSql';
 import { mayKeepPosition } from './positions';
 import { statement, type Queryable } from './statement';
 
-export const KEPT_MS = {
+const KEPT_MS = {
   liveAnswerFix: 30 * DAY,
   notification: 30 * DAY,
   signInCode: DAY,
@@ -35,20 +35,20 @@ function inBatches(sql: string) {
 const purge = (table: string, condition: string) =>
   inBatches(`DELETE FROM ${table} WHERE ${someRows(table, condition)}`);
 
-// Deleting an account erases its position and settings at once. The jobs that look for deleted
-// users catch a write that was already under way then.
+const UNWANTED_FIX = `verified_lat IS NOT NULL AND (created_at <= ${ago(KEPT_MS.liveAnswerFix)}
+  OR ${isDeleted('author_id')})`;
+
+// Deleting an account erases what it held at once. The jobs that look for deleted users catch a
+// write that was already under way then.
 export const RETENTION = {
   positions: purge(
     'positions',
     `fixed_at <= ${ago(POSITION_LIFETIME_MS)} OR NOT ${mayKeepPosition('positions.user_id')}`,
   ),
-  notification_prefs: purge(
-    'notification_prefs',
-    'user_id IN (SELECT id FROM users WHERE deleted)',
-  ),
+  notification_prefs: purge('notification_prefs', isDeleted('user_id')),
   live_answer_fixes: inBatches(`
     UPDATE answers SET verified_lat = NULL, verified_lon = NULL
-    WHERE ${someRows('answers', `verified_lat IS NOT NULL AND created_at <= ${ago(KEPT_MS.liveAnswerFix)}`)}`),
+    WHERE ${someRows('answers', UNWANTED_FIX)}`),
   notifications: purge(
     'notifications',
     `send_at IS NULL AND created_at <= ${ago(KEPT_MS.notification)}`,
@@ -62,7 +62,7 @@ export const RETENTION = {
 
 const UNWANTED_PHOTO = `position IS NULL
   AND (owner_id IS NOT NULL OR created_at <= ${ago(KEPT_MS.unattachedPhoto)}
-    OR (SELECT deleted FROM users WHERE id = uploader_id))
+    OR ${isDeleted('uploader_id')})
   AND NOT EXISTS (SELECT FROM reports WHERE state = 'open' AND photo_keys @> ARRAY[object_key])`;
 
 export const deleteUnwantedPhotos = statement<{ object_key: string }>(

@@ -4,15 +4,13 @@ import { columns, jsonObject } from './json';
 import {
   isAnswered,
   isAsking,
-  isCurrent,
   LIMIT_ARRIVALS,
   mayBeAsked,
+  mayBeAt,
   milliseconds,
   notBanned,
   raiseNotifications,
-  within,
 } from './notificationSql';
-import { REACH_M } from './positions';
 import { statement } from './statement';
 
 export interface Wave extends PlaceShape {
@@ -22,18 +20,19 @@ export interface Wave extends PlaceShape {
   people: (Point & { user_id: string })[];
 }
 
+export const WAVES_AT_ONCE = 50;
+
 export const claimWaves = statement<Wave>(`
   WITH wave AS (
     UPDATE waves SET due_at = $now::timestamptz + ${milliseconds(RETRY.afterMs)}
     WHERE post_id = ANY (ARRAY(
       SELECT post_id FROM waves WHERE due_at <= $now
-      ORDER BY due_at LIMIT $limit FOR UPDATE SKIP LOCKED))
+      ORDER BY due_at LIMIT ${WAVES_AT_ONCE} FOR UPDATE SKIP LOCKED))
     RETURNING post_id)
   SELECT post.id AS post_id, post.place_id, place.lat, place.lon, place.polygon, to_json(ARRAY(
     SELECT ${jsonObject(columns('person', 'user_id', 'lat', 'lon'))} FROM positions person
     WHERE ${isAsking('post')} AND NOT ${isAnswered('post')}
-      AND ${within('person.geog', 'coalesce(place.outline, place.geog)', REACH_M)}
-      AND ${isCurrent('person')} AND ${notBanned('person.user_id')}
+      AND ${mayBeAt('person', 'place')} AND ${notBanned('person.user_id')}
       AND ${mayBeAsked('person.user_id', 'post')}
     ORDER BY person.fixed_at DESC)) AS people
   FROM posts post JOIN places place ON place.id = post.place_id

@@ -25,7 +25,7 @@ export const WAVE = { size: 5, everyMs: 3 * MINUTE, maxPositionAgeMs: 10 * MINUT
 /** Work that was claimed and not finished is due again after this long. A send doubles it each time. */
 export const RETRY = { afterMs: 15 * SECOND, maxTries: 8 } as const;
 
-// Making a format takes fifty times as long as using one.
+// Making a format takes far longer than using one.
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
 function wallClockIn(timeZone: string) {

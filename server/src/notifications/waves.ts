@@ -1,9 +1,7 @@
 import { isAtPlace } from '@askyonder/core';
 import type { Queryable } from '../db/statement';
-import { claimWaves, finishWaves, type Wave } from '../db/waves';
+import { claimWaves, finishWaves, WAVES_AT_ONCE, type Wave } from '../db/waves';
 import { WAVE } from './rules';
-
-const WAVES_AT_ONCE = 50;
 
 function choosePeople(waves: Wave[]) {
   // Two questions at one place must not both spend their wave on the same five people.
@@ -23,7 +21,7 @@ function choosePeople(waves: Wave[]) {
 
 /** Puts each question that is due to the next few people who are at its place. */
 export async function askThoseThere(db: Queryable, now: Date) {
-  const waves = await claimWaves(db, { now, limit: WAVES_AT_ONCE });
+  const waves = await claimWaves(db, { now });
   if (waves.length === 0) return { raised: 0, more: false };
 
   const { asked, unfinished } = choosePeople(waves);
