@@ -8,9 +8,9 @@ export const installed = (file: string) => path.join(MOBILE, '../node_modules', 
 
 /** Runs a build tool in mobile/, offline and without the developer's own .env. */
 export function run(command: string, args: string[], settings: Record<string, string> = {}) {
-  const { NODE_ENV, ...inherited } = process.env;
-  const env = {
-    ...inherited,
+  const env: NodeJS.ProcessEnv = {
+    ...process.env,
+    NODE_ENV: 'production',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
