@@ -11,7 +11,7 @@ import 'moment/locale/ja';
 import 'moment/locale/ko';
 import 'moment/locale/nl';
 import 'moment/locale/pl';
-import 'moment/locale/pt';
+import 'moment/locale/pt-br';
 import 'moment/locale/ru';
 import 'moment/locale/tr';
 import 'moment/locale/uk';
@@ -28,5 +28,7 @@ for (const language of ['ar', 'hi']) {
 // Loading a locale also makes it the global one.
 moment.locale('en');
 
+const MOMENT_NAMES: Partial<Record<Language, string>> = { pt: 'pt-br', 'zh-Hans': 'zh-cn' };
+
 export const localMoment = (time: moment.MomentInput, language: Language) =>
-  moment(time).locale(language === 'zh-Hans' ? 'zh-cn' : language);
+  moment(time).locale(MOMENT_NAMES[language] ?? language);

@@ -1,3 +1,4 @@
+import 'intl-pluralrules';
 import { sharedTranslations, type Language, type SharedTranslations } from '@askyonder/core';
 import { createInstance } from 'i18next';
 import { appTranslations } from './locales';
@@ -14,7 +15,11 @@ export function createTranslator(language: Language) {
     lng: language,
     fallbackLng: false,
     initAsync: false,
-    resources: { [language]: { translation: { ...sharedTranslations.en, ...appTranslations.en } } },
+    resources: {
+      [language]: {
+        translation: { ...sharedTranslations[language], ...appTranslations[language] },
+      },
+    },
     interpolation: { escapeValue: false },
   });
   return i18n;

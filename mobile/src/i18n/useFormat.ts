@@ -37,11 +37,13 @@ export function useFormat() {
     number: (value: number) => value.toLocaleString(language),
     // A phone whose clock runs behind must not show a post as made in the future.
     age: (instant: string) => local(Math.min(Date.parse(instant), now)).from(now),
-    eventSpan({ starts_at, ends_at }: Pick<Post, 'starts_at' | 'ends_at'>) {
+    /** `underDay` is a heading that the event stands under, and need not repeat. */
+    eventSpan({ starts_at, ends_at }: Pick<Post, 'starts_at' | 'ends_at'>, underDay?: string) {
       if (!starts_at) return null;
-      if (!ends_at) return dayAndTime(starts_at);
+      const start = day(starts_at) === underDay ? time(starts_at) : dayAndTime(starts_at);
+      if (!ends_at) return start;
       const end = local(ends_at).isSame(starts_at, 'day') ? time(ends_at) : dayAndTime(ends_at);
-      return t('time.span', { start: dayAndTime(starts_at), end });
+      return t('time.span', { start, end });
     },
     distance(from: Point | null, to: Point) {
       if (!from) return null;

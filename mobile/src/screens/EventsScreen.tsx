@@ -27,7 +27,7 @@ export function EventsScreen() {
 
   // An event that began on an earlier day and is still running belongs under today.
   const dayOf = (event?: Post) =>
-    event?.starts_at && format.day(Math.max(Date.parse(event.starts_at), now));
+    event?.starts_at ? format.day(Math.max(Date.parse(event.starts_at), now)) : undefined;
 
   return (
     <ScreenFrame
@@ -60,7 +60,7 @@ export function EventsScreen() {
                 {dayOf(event)}
               </AppText>
             )}
-            <PostRow post={event} />
+            <PostRow post={event} underDay={dayOf(event)} />
           </View>
         )}
         empty={{

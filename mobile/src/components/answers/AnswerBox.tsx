@@ -86,7 +86,7 @@ function AnswerForm({ post, editor }: { post: Post; editor: ReturnType<typeof us
               <Chip
                 key={code}
                 label={t(`quickAnswer.${code}`)}
-                disabled={unsendable || length > max}
+                disabled={unsendable || length > max || presence === 'checking'}
                 onPress={() => send.run(code)}
                 testID={`answer-${code}-chip`}
               />
