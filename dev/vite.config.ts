@@ -62,7 +62,6 @@ export default defineConfig({
     entries: pages,
     rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [expoTypeImports] },
   },
-  server: { warmup: { clientFiles: pages } },
   build: {
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,

@@ -32,6 +32,12 @@ await runCommand(async () => {
   await migrate(storage.databaseUrl);
 
   console.log('Preparing Montevideo…');
+  await loadPlaces(storage.databaseUrl);
+  if (!empty) await loadDemo(storage);
+  prepareTiles();
+
+  // One after another: compiling blocks this process, and a running server would time out.
+  console.log('Compiling the app…');
   const vite = await createViteServer(
     mergeConfig(viteConfig, {
       configFile: false,
@@ -39,9 +45,9 @@ await runCommand(async () => {
       server: { middlewareMode: true, ws: { server: address.http } },
     }),
   );
-  await loadPlaces(storage.databaseUrl);
-  if (!empty) await loadDemo(storage);
-  prepareTiles();
+  const { client } = vite.environments;
+  await Promise.all(['/phone.tsx', '/workbench.tsx'].map(entry => client.warmupRequest(entry)));
+  await client.waitForRequestsIdle();
 
   const site = await startSite({
     address,

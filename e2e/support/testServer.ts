@@ -8,6 +8,7 @@ import { createDatabase, dropDatabase, uniqueDatabaseName } from '../../dev/data
 import { loadDemo } from '../../dev/demo/loadDemo';
 import { findPlace } from '../../dev/demo/places';
 import { TEST_LOGINS } from '../../dev/demo/testLogins';
+import { prepareTiles } from '../../dev/map/tiles';
 import { signIn, type Account } from '../../dev/server/apiClient';
 import { fakePushGateway } from '../../dev/server/fakePushGateway';
 import { movableClock } from '../../dev/server/movableClock';
@@ -44,6 +45,7 @@ export async function startTestServer({ demo, gateway }: ServerOptions) {
     photoDir: await mkdtemp(join(tmpdir(), 'askyonder-photos-')),
   };
   if (demo) await loadDemo(storage);
+  prepareTiles();
 
   const clock = movableClock();
   const pushLog: string[] = [];
