@@ -5,10 +5,18 @@ import type { Exchange } from './phoneNetwork';
 export { startMemoryServer } from './memoryServer';
 export { startPostgresServer } from './postgresServer';
 
-export const plainJpeg = (width: number, height: number) =>
-  sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+const jpegs = new Map<string, Promise<Buffer>>();
+
+export function plainJpeg(width: number, height: number) {
+  const size = `${width}x${height}`;
+  const jpeg =
+    jpegs.get(size) ??
+    sharp({ create: { width, height, channels: 3, background: 'teal' } })
+      .jpeg()
+      .toBuffer();
+  jpegs.set(size, jpeg);
+  return jpeg;
+}
 
 export const exchange: Exchange = async ({ url, method, headers, body, upload }) => {
   const form = new FormData();

@@ -1,6 +1,7 @@
 import { SECOND } from '@askyonder/core';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
 import {
   launch,
   newPhone,
@@ -33,16 +34,19 @@ const FAULTS = {
   'killed after the reply': (passOn, kill) => passOn().finally(() => setImmediate(kill)),
 };
 
-type Schedule = (keyof typeof FAULTS)[][];
+type Schedule = [step: string, fault: string][];
 
-const faultNames = Object.keys(FAULTS) as Schedule[number];
-const everySingleFault: Schedule[] = STEPS.flatMap(faulty =>
-  faultNames.map(fault => STEPS.map(step => (step === faulty ? [fault] : []))),
-);
-const randomSchedules: Schedule[] = fc.sample(
-  fc.tuple(...STEPS.map(() => fc.array(fc.constantFrom(...faultNames), { maxLength: 2 }))),
-  { seed: 5, numRuns: 500 - everySingleFault.length },
-);
+const everyMishap = STEPS.flatMap(step => Object.keys(FAULTS).map(fault => [step, fault]));
+const SCHEDULES = [
+  ...everyMishap.map(mishap => [mishap]),
+  ...fc.sample(
+    fc.noBias(fc.uniqueArray(fc.constantFrom(...everyMishap), { minLength: 2, maxLength: 4 })),
+    {
+      seed: 5,
+      numRuns: 500 - everyMishap.length,
+    },
+  ),
+];
 
 /** Presses Post on a phone of its own, where each step meets its faults in turn before it works. */
 async function startSending(token: string, schedule: Schedule) {
@@ -50,7 +54,8 @@ async function startSending(token: string, schedule: Schedule) {
   await phone.launch().secrets.write(token);
   let app = await launch(phone);
   let isKilled = false;
-  const faultsLeft = schedule.map(faults => [...faults]);
+  // This fault lets its step succeed, so the step's other faults come first.
+  const faultsLeft = sortBy(schedule, ([, fault]) => fault === 'killed after the reply');
 
   function kill() {
     phone.kill();
@@ -60,13 +65,13 @@ async function startSending(token: string, schedule: Schedule) {
   }
 
   phone.link.interfere(async (request, passOn) => {
-    const step = STEPS.indexOf(
-      request.upload ? `photo ${request.upload.image.width}` : request.call,
-    );
+    const step = request.upload ? `photo ${request.upload.image.width}` : request.call;
     // What the app reads as it starts has no part in sending, and would be most of the traffic.
-    if (step < 0) return request.call === 'GET /health' ? passOn() : refusal(404, 'not_found');
-    const fault = faultsLeft[step].shift();
-    return fault ? FAULTS[fault](passOn, kill) : passOn();
+    if (!STEPS.includes(step)) return step === 'GET /health' ? passOn() : refusal(404, 'not_found');
+    const next = faultsLeft.findIndex(([faulty]) => faulty === step);
+    if (next < 0) return passOn();
+    const [[, fault]] = faultsLeft.splice(next, 1);
+    return FAULTS[fault](passOn, kill);
   });
 
   const draft = psaDraft({ photos: await Promise.all(WIDTHS.map(width => app.photo(width))) });
@@ -92,7 +97,7 @@ test('500 schedules of faults each end with exactly one post and all four photos
   const expectedIds = [];
   stopAppClock();
 
-  for (const schedules of chunk([...everySingleFault, ...randomSchedules], 50)) {
+  for (const schedules of chunk(SCHEDULES, 50)) {
     const sends = await Promise.all(
       schedules.map(schedule => startSending(person.token, schedule)),
     );
@@ -110,7 +115,7 @@ test('500 schedules of faults each end with exactly one post and all four photos
       expect({
         schedule,
         isDone: isDone(),
-        faultsLeft: faultsLeft.flat(),
+        faultsLeft,
         placeId: post?.place_id,
         widths: post?.photos.map(photo => photo.width),
         files: phone.disk.keptFiles(),

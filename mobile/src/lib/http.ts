@@ -77,5 +77,6 @@ export async function sendRequest(
     return NO_REPLY;
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
   }
 }

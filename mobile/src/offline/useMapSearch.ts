@@ -16,5 +16,5 @@ export function useMapSearch(otherBox?: MapSearch['bbox']) {
   useRooms(bbox ? cellRoomsCovering(bbox) : []);
   const search: MapSearch = useMemo(() => ({ ...filters, bbox: bbox ?? WORLD }), [filters, bbox]);
   const now = Math.floor(useNow() / TIME_STEP_MS) * TIME_STEP_MS;
-  return { search, now, zoom: viewport?.zoom ?? 0, skip: !bbox };
+  return { search, now, zoom: Math.max(viewport?.zoom ?? 0, 0), skip: !bbox };
 }

@@ -12,20 +12,26 @@ const UNREAD_THREAD = { answers: [], following: false, me_too: false, me_too_cou
 export function usePostDetail(id: string) {
   const query = postsApi.usePostQuery(id);
   const { currentData, error, isFetching } = query;
-  const saved = useAppSelector(state => (currentData ? undefined : state.cache.posts[id]));
+  // The id may come from a link, and be any text at all.
+  const isSaved = useAppSelector(state => Object.hasOwn(state.cache.posts, id));
+  const saved = useAppSelector(state =>
+    isSaved && !currentData ? state.cache.posts[id] : undefined,
+  );
   const known: PostDetail | undefined = useMemo(
     () => currentData ?? (saved && { ...saved.post, ...(saved.thread ?? UNREAD_THREAD) }),
     [currentData, saved],
   );
   useRooms(known ? [placeRoom(known.place_id)] : []);
 
-  const isGone = toApiError(error).code === 'not_found';
+  // A 404 drops the saved copy. One that is back, such as a queued post just sent, is newer news.
+  const isNotFound = toApiError(error).code === 'not_found';
+  const isGone = isNotFound && !isSaved;
   return {
     ...useRefresh(query),
     post: isGone ? null : (known ?? null),
     hasAnswers: Boolean(currentData ?? saved?.thread),
     isGone,
     isLoading: isFetching && !known && !isGone,
-    error: isGone ? null : errorToShow(error, known !== undefined),
+    error: isNotFound ? null : errorToShow(error, known !== undefined),
   };
 }

@@ -10,16 +10,18 @@ export function observe<Value>(
   let seen: { value: Value } | undefined;
   let cleanUp: Unsubscribe | void;
   let isBusy = false;
+  let isStopped = false;
 
   function check() {
     // Effects dispatch, which calls this again before they have returned their clean-up.
     if (isBusy) return;
     isBusy = true;
     try {
-      while (!seen || seen.value !== select(store.getState())) {
+      while (!isStopped && (!seen || seen.value !== select(store.getState()))) {
         cleanUp?.();
         seen = { value: select(store.getState()) };
         cleanUp = effect(seen.value);
+        if (isStopped) cleanUp?.();
       }
     } finally {
       isBusy = false;
@@ -29,10 +31,9 @@ export function observe<Value>(
   const unsubscribe = store.subscribe(check);
   check();
   return () => {
-    // Redux still calls a listener that was removed during the present dispatch.
-    isBusy = true;
+    isStopped = true;
     unsubscribe();
-    cleanUp?.();
+    if (!isBusy) cleanUp?.();
   };
 }
 

@@ -1,0 +1,128 @@
+import { postLink } from '@askyonder/core';
+import { HOME_CITY } from '@askyonder/dev/map/homeCity';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { eventually, newPhone, postsBy, publish, serverForFile, settle } from './support/harness';
+
+const server = serverForFile('memory');
+
+const find = (testID: string) => eventually(() => screen.getByTestId(testID));
+const press = async (testID: string) => fireEvent.press(await find(testID));
+const type = async (testID: string, text: string) => fireEvent.changeText(await find(testID), text);
+const shows = (text: string | RegExp) =>
+  eventually(() => expect(screen.getByText(text)).toBeOnTheScreen());
+
+function open(device) {
+  render(<App device={device} />);
+  // Nothing is drawn until the phone has measured its safe area.
+  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+    nativeEvent: {
+      insets: { top: 47, bottom: 34, left: 0, right: 0 },
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+    },
+  });
+}
+
+async function phoneOf(person) {
+  const phone = newPhone(server);
+  await phone.launch().secrets.write(person.token);
+  return phone;
+}
+
+async function restart(phone) {
+  await settle(phone);
+  phone.kill();
+  screen.unmount();
+  open(phone.launch());
+}
+
+test('a new user signs in by phone and reaches the map', async () => {
+  const number = server.newNumber();
+  open(newPhone(server).launch());
+
+  await type('signin-number-input', number);
+  await press('signin-send-button');
+  await find('code-screen');
+  await type('code-input', server.codeSentTo(number));
+  await type('name-input', 'Marta');
+  await press('name-save-button');
+
+  expect(await find('map-screen')).toBeOnTheScreen();
+});
+
+test('offline, a saved pin opens and a PSA written across two restarts posts on reconnecting', async () => {
+  const person = await server.signIn();
+  await publish(await server.signIn('Bea'));
+  const phone = await phoneOf(person);
+  open(phone.launch());
+  await eventually(() =>
+    expect(phone.link.requests.map(({ call }) => call)).toContain('GET /posts'),
+  );
+  await settle(phone);
+
+  phone.link.setConnected(false);
+  await restart(phone);
+  await shows('Offline — showing saved results');
+  fireEvent.press(await find('map-view'), HOME_CITY);
+  await shows('Is the market open today?');
+  fireEvent.press(await find('map-view'), { lat: 0, lon: 0 });
+
+  await press('map-add-button');
+  await press('map-new-psa-button');
+  await press('compose-closure-chip');
+  await type('compose-body-input', 'Road closed today');
+  await press('photo-gallery-button');
+  await find('photo-draft-tile');
+  await restart(phone);
+
+  await press('map-add-button');
+  await press('map-new-psa-button');
+  expect(await find('compose-body-input')).toHaveDisplayValue('Road closed today');
+  await press('compose-place-button');
+  await press('picker-pin-button');
+  await type('place-name-input', 'Sarandí and Bacacay');
+  await press('place-confirm-button');
+  await shows('Sarandí and Bacacay');
+  await press('compose-post-button');
+  await shows('Waiting to send');
+  await restart(phone);
+  await find('map-screen');
+
+  phone.link.setConnected(true);
+
+  await eventually(async () =>
+    expect(await postsBy(person)).toMatchObject([
+      {
+        body: 'Road closed today',
+        psa_category: 'closure',
+        place: { name: 'Sarandí and Bacacay' },
+        photos: [{ width: 40 }],
+      },
+    ]),
+  );
+  expect(screen.queryByText('Offline — showing saved results')).toBeNull();
+});
+
+test("a notification's link opens its post from a cold start", async () => {
+  const person = await server.signIn();
+  const post = await publish(person, {
+    at: { lat: 1, lon: 1 },
+    body: 'How long is the ferry queue?',
+  });
+
+  open((await phoneOf(person)).launch(postLink(post.id)));
+
+  expect(await find('detail-headline-text')).toHaveTextContent(post.body);
+});
+
+test('a sign-in that has ended leads back to the sign-in screen, which says so', async () => {
+  const person = await server.signIn();
+  const phone = await phoneOf(person);
+  open(phone.launch());
+  await find('map-screen');
+
+  await person.post('/auth/sign-out');
+  await press('filter-psa-chip');
+
+  expect(await find('signin-expired-notice')).toBeOnTheScreen();
+});
