@@ -1,4 +1,3 @@
-import { createServer } from 'node:http';
 import { userInfo } from 'node:os';
 import { cleanText, idSchema } from '@askyonder/core';
 import { InvalidArgumentError, type Command } from 'commander';
@@ -39,8 +38,7 @@ export type TellApps = (announcement: Announcement) => void;
 
 /** Joins the servers for a moment, as one with no sockets of its own. */
 async function announce(databaseUrl: string, announcements: Announcement[]) {
-  // Socket.IO cannot close without an HTTP server. This one never listens.
-  const io: SocketServer = new Server(createServer(), { serveClient: false });
+  const io: SocketServer = new Server();
   const cluster = joinCluster(io, { databaseUrl, logger, onRecovered: () => undefined });
   try {
     await cluster.ready();

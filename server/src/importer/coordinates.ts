@@ -21,7 +21,7 @@ function checked(point: Point): Located {
 }
 
 const DECIMAL = /^(\d+\.?\d*|\.\d+)(E[+-]?\d+)?$/;
-const SEXAGESIMAL = /^([\d.]+)[°º](?:([\d.]+)['′’])?(?:([\d.]+)(?:["″”]|''))?$/;
+const SEXAGESIMAL = /^([\d.]+)°(?:([\d.]+)['′’])?(?:([\d.]+)(?:["”]|['′]{2}))?$/;
 const HEMISPHERES = {
   lat: { positive: 'N', negative: 'S' },
   lon: { positive: 'E', negative: 'W' },
@@ -36,14 +36,14 @@ function unsignedDegrees(text: string) {
 
 /** Degrees never reach a thousand, so a comma in them is always the decimal mark. */
 export function parseDegrees(cell: string, axis: keyof Point) {
-  const text = toAsciiDigits(cell)
+  const text = toAsciiDigits(cell.replace('º', '°').normalize('NFKC'))
     .replace(/[\s\p{Cf}]/gu, '')
     // The ways a spreadsheet keeps a number as text.
     .replace(/^'|^="(.*)"$/, '$1')
     .replace(/[−–]/, '-')
     .replace(/[,٫]/, '.')
     .toUpperCase();
-  const [, before = '', number = '', after = ''] = /^([-+NSEW]?)(.*?)([NSEW]?)$/.exec(text) ?? [];
+  const [, before = '', number = '', after = ''] = /^([-+NSEW]?)(.*?)([-NSEW]?)$/.exec(text) ?? [];
   const { positive, negative } = HEMISPHERES[axis];
   if (['', '+', positive].includes(before + after)) return unsignedDegrees(number);
   return ['-', negative, `-${negative}`].includes(before + after) ? -unsignedDegrees(number) : NaN;

@@ -13,7 +13,7 @@ const AS_SAVED: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
 };
 
 /** The row and the separator that give the most known headings. Rows above it are titles. */

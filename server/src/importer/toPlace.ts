@@ -23,7 +23,8 @@ const otherNamesIn = (properties: Properties) =>
 function identity(id: string | undefined) {
   const uuid = id && UUID.exec(id)?.[1];
   if (uuid) return { ref: uuid.toLowerCase() };
-  return id && id.length <= MAX_ID_LENGTH ? { local_id: id } : {};
+  // Spreadsheets and data frames save 12 as 12.0 or 12,00.
+  return id && id.length <= MAX_ID_LENGTH ? { local_id: id.replace(/[.,]00?$/, '') } : {};
 }
 
 interface Entry {
@@ -60,7 +61,7 @@ export function toPlace(
   const otherNames = new Set((overture?.otherNames ?? otherNamesIn(properties)).map(textOf));
   otherNames.delete(name);
   return {
-    ...(ref && !chosen.id ? { ref } : identity(read('id', columns.id ? undefined : featureId))),
+    ...(ref && !chosen.id ? { ref } : identity(read('id') ?? textOf(featureId))),
     name,
     other_names: [...otherNames].filter(fits),
     category: [read('category', overture?.category ?? osmCategory(properties))].find(fits),
