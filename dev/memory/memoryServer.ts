@@ -41,7 +41,7 @@ export async function startMemoryServer() {
     limiter: { spend: () => Promise.resolve(0), refund: () => Promise.resolve() },
     announcer: { announce: nobodyListens, disconnectSession: nobodyListens },
     wake: nobodyListens,
-    pingDatabase: () => Promise.resolve(),
+    pingDatabase: () => Promise.resolve(1),
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 

@@ -274,6 +274,20 @@ describe('an open Detail', () => {
     await eventually(() => expect(ids(detail.current.post.answers)).toEqual([sent.id]));
   });
 
+  test('fetches again when the server says that events were lost', async () => {
+    const { app, phone, postHere } = await appInTown();
+    const post = await postHere();
+    const { result: detail } = app.render(() => usePostDetail(post.id));
+    await eventually(() => expect(app.calls(`GET /posts/${post.id}`).length).toBeGreaterThan(1));
+    await settle(phone);
+
+    await server.sql("UPDATE posts SET body = 'Changed with no event' WHERE id = $1", [post.id]);
+    await server.sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+
+    await eventually(() => expect(detail.current.post.body).toBe('Changed with no event'));
+  });
+
   test('catches up after airplane mode, hears its room again, and says when its post is gone', async () => {
     const { app, phone, neighbour, postHere } = await appInTown();
     const post = await postHere();

@@ -51,7 +51,7 @@ const offerAnswer =
     };
   };
 
-export interface Delivery {
+interface Delivery {
   writing: Writing;
   checkpoint: Checkpoint;
   /** Makes an answer live. */

@@ -6,7 +6,7 @@ import type { Outbox, QueuedItem, Writing } from './queueTypes';
 
 const initialState: Outbox = { drafts: {}, queue: [], offered: {}, retractions: [], files: {} };
 
-export const slotOf = ({ type, draft }: Writing) => (type === 'post' ? draft.kind : draft.post_id);
+const slotOf = ({ type, draft }: Writing) => (type === 'post' ? draft.kind : draft.post_id);
 
 export const findQueued = (outbox: Outbox, id: string | undefined) =>
   outbox.queue.find(item => item.draft.id === id);

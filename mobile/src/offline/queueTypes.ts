@@ -24,7 +24,6 @@ const queuedItemSchema = z.discriminatedUnion('type', [
   answerSchema.extend(queueFields),
 ]);
 export type QueuedItem = z.infer<typeof queuedItemSchema>;
-export type QueuedPost = Extract<QueuedItem, { type: 'post' }>;
 export type QueuedAnswer = Extract<QueuedItem, { type: 'answer' }>;
 
 /** Something to delete from the server, should it be there. Only an answer has a `post_id`. */
