@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { moderate } from '../src/db/moderation';
 import { inTransaction } from '../src/db/pool';
-import { ok, outcome } from './support/client';
+import { apiClient, ok, outcome } from './support/client';
 import { useTestServer, type Person } from './support/testServer';
 import { whereShown } from './support/whereShown';
 
@@ -73,8 +73,24 @@ describe('three reporters', () => {
   test('make one email to the moderator', async () => {
     await allReport('post', post);
     await allReport('post', post);
-    const mails = app.inbox.messages().filter(mail => mail.text.includes(post.id));
-    expect(mails).toMatchObject([{ to: MODERATOR_EMAIL }]);
+    const mails = () => app.inbox.messages().filter(mail => mail.text.includes(post.id));
+    await expect.poll(mails).toMatchObject([{ to: MODERATOR_EMAIL }]);
+  });
+
+  test('are answered while the email to the moderator hangs', async () => {
+    const send = vi.fn(() => new Promise<void>(() => {}));
+    const stuck = await app.startAnother({ mailer: { send } });
+    for (const { token } of reporters) {
+      expect(
+        await report(
+          apiClient(() => stuck.url, token),
+          'post',
+          post,
+        ),
+      ).toBe(204);
+    }
+    expect(send).toHaveBeenCalledOnce();
+    await stuck.close();
   });
 
   test('hide neither a user nor a place', async () => {

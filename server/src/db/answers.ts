@@ -23,12 +23,17 @@ export const activityValues = (caller: Caller) => ({
   renewedUntil: new Date(expiryOf('question', caller.now.getTime())),
 });
 
+// The post is held, so that it cannot be taken down in between. The author is locked before it,
+// as in a tip, or the two could deadlock.
 const insertAnswer = statement<{ json: JsonText<Answer> }>(`
   WITH answer AS (
     INSERT INTO answers (id, post_id, author_id, body, quick_answer, is_live, verified_lat,
       verified_lon, points, created_at)
-    SELECT $id, $postId, $userId::uuid, $body, $quickAnswer, $live::boolean, $lat, $lon, $points, $now
-    WHERE ${photosAreFree('(captured_live OR NOT $live)')}
+    SELECT $id, post.id, author.id, $body, $quickAnswer, $live::boolean, $lat, $lon, $points, $now
+    FROM users author, posts post
+    WHERE author.id = $userId AND post.id = $postId AND ${isPublic('post')}
+      AND ${photosAreFree('(captured_live OR NOT $live)')}
+    FOR NO KEY UPDATE
     ON CONFLICT (id) DO NOTHING
     RETURNING *
   ), ${attachPhotos('answer')}, ${renewQuestion({ resolves: false })}, ${awardPoints('answer')}
@@ -56,7 +61,7 @@ export const answerQueries = (pool: Pool) => ({
   find: (caller: Caller, id: string) => storedAnswer.find(pool, caller, id),
   findSent: (caller: Caller, id: string) => selectSent.first(pool, { ...caller, id }),
 
-  /** Gives nothing when the id is in use or a photo cannot be attached. */
+  /** Gives nothing when the id is in use, the post has gone or a photo cannot be attached. */
   create(caller: Caller, post: StoredPost, { fix, quick_answer, ...answer }: NewAnswer) {
     const live = Boolean(fix);
     return insertAnswer.first(pool, {

@@ -4,12 +4,12 @@ import type { Caller } from '../http/route';
 import { newestFirst } from './paging';
 import { PLACE_JSON } from './places';
 import { jsonStatement, statement } from './statement';
-import { currentPlaceId } from './visibility';
+import { heldPlaceId } from './visibility';
 
 /** Gives a row when the place exists, whether or not anything changed. */
 const changeAtPlace = (change: string) =>
   statement(`
-    WITH place AS (SELECT id FROM places WHERE id = ${currentPlaceId('$id')}), change AS (${change})
+    WITH place AS (SELECT id FROM places WHERE id = ${heldPlaceId('$id')}), change AS (${change})
     SELECT FROM place`);
 
 const insertFollow = changeAtPlace(`

@@ -8,7 +8,7 @@ import { jsonObject } from './json';
 import { attachPhotos, photosAreFree } from './photos';
 import { POST_ADDRESS, POST_DETAIL_JSON, POST_JSON } from './postJson';
 import { jsonStatement, statement } from './statement';
-import { currentPlaceId, readableBy } from './visibility';
+import { heldPlaceId, readableBy } from './visibility';
 
 const insertPost = statement<PostAddress & { json: Json<PostDetail> }>(`
   WITH post AS (
@@ -16,7 +16,7 @@ const insertPost = statement<PostAddress & { json: Json<PostDetail> }>(`
       quick_question, live_only, starts_at, ends_at, expires_at, created_at)
     SELECT $id, $kind, $userId::uuid, place.id, place.lat, place.lon, $body, $title, $psa_category,
       $quick_question, $live_only, $starts_at, $ends_at, $expires_at, $now
-    FROM places place WHERE place.id = ${currentPlaceId('$place_id')} AND ${photosAreFree()}
+    FROM places place WHERE place.id = ${heldPlaceId('$place_id')} AND ${photosAreFree()}
     ON CONFLICT (id) DO NOTHING
     RETURNING *
   ), task AS (

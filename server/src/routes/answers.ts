@@ -38,6 +38,7 @@ export const answerRoutes = [
       const sent = await parts.answers.findSent(caller, body.id);
       if (sent) return repeatOf(sent, caller);
       refuseIf(problem);
+      found((await parts.postChanges.find(caller, params.id))?.visible);
       const fromGallery = body.fix && (await parts.photos.anyFromGallery(caller, body.photos));
       const code = fromGallery ? 'gallery_photo_in_live_answer' : 'photo_unavailable';
       throw new Refusal(code, { field: 'photos' });

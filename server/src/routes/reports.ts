@@ -13,7 +13,7 @@ interface Parts extends Pick<Queries, 'reports'> {
   logger: Logger;
 }
 
-/** The item waits in the console's queue either way, so a failure here does not fail the report. */
+/** The item waits in the console's queue either way, so the reporter does not wait for the mail. */
 async function tellModerator({ target_type, target_id }: NewReport, parts: Parts) {
   const to = parts.settings.moderatorEmail;
   if (!to) return;
@@ -43,7 +43,7 @@ export const reportRoutes = [
       const hidden = await parts.reports.file(caller, body);
       if (!hidden) return;
       parts.announcer.announce('post:changed', hidden);
-      await tellModerator(body, parts);
+      void tellModerator(body, parts);
     },
   }),
 ];
