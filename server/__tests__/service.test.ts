@@ -62,3 +62,20 @@ test('without its database the server answers 503, signs nobody out, and recover
   });
   await expect.poll(both).toEqual([200, 200]);
 });
+
+test('a long reply is compressed for a caller that accepts it', async () => {
+  const ana = await app.signIn();
+  const post = await ana.ask(await ana.addPlace());
+  const read = (encoding: string) =>
+    fetch(`${app.server().url}/posts/${post.id}`, {
+      headers: { authorization: `Bearer ${ana.token}`, 'accept-encoding': encoding },
+    });
+  expect((await read('gzip')).headers.get('content-encoding')).toBeNull();
+
+  for (let count = 0; count < 10; count++) await ana.answer(post, { body: '公园'.repeat(250) });
+  const [packed, plain] = [await read('br, gzip'), await read('identity')];
+  expect(packed.headers.get('content-encoding')).toBe('gzip');
+  expect(plain.headers.get('content-encoding')).toBeNull();
+  expect(plain.headers.get('vary')).toBe('Accept-Encoding');
+  expect(await packed.json()).toEqual(await plain.json());
+});

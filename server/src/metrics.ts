@@ -38,7 +38,7 @@ export async function serveMetrics(port: number, pool: Pool, io: SocketServer) {
   const app = express().get('/metrics', async (_request, response) => {
     response.type(register.contentType).send(await register.metrics());
   });
-  const server = createHttpServer().on('request', app);
+  const server = createHttpServer(app);
   const url = await listen(server, 'METRICS_PORT', port, '127.0.0.1');
   return { url: `${url}/metrics`, observeRequest, close: () => drain(server) };
 }

@@ -76,7 +76,7 @@ async function assemble(options: ServerOptions, onClose: (stop: Stop) => void) {
     announcer,
     observeRequest: metrics?.observeRequest,
   });
-  const http = createHttpServer().on('request', app);
+  const http = createHttpServer(app);
   io.attach(http);
   onClose(async () => {
     const drained = drain(http);

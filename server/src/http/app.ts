@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Request, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -14,6 +13,7 @@ import { requireSignIn } from '../middleware/requireSignIn';
 import { found, parseOrRefuse, Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import type { Route } from './route';
+import { send } from './send';
 
 export interface AppParts extends SignInParts {
   settings: Pick<Settings, 'trustProxy'>;
@@ -44,20 +44,14 @@ function respond<Parts extends AppParts>(route: Route<Parts>, parts: Parts): Req
     const written =
       typeof reply === 'string' || reply instanceof Uint8Array ? reply : JSON.stringify(reply);
     response.set('Content-Type', route.produces ?? 'application/json; charset=utf-8');
-    response.setHeader('Content-Length', Buffer.byteLength(written));
-    response.end(written);
+    send(response, written);
   };
 }
 
 export function createApp<Parts extends AppParts>(routes: Route<NoInfer<Parts>>[], parts: Parts) {
   const app = express();
   app.disable('etag').disable('x-powered-by').set('trust proxy', parts.settings.trustProxy);
-  app.use(
-    logRequests(parts.logger, parts.observeRequest),
-    warnOfUntrustedProxy(parts),
-    helmet(),
-    compression({ threshold: '4kb' }),
-  );
+  app.use(logRequests(parts.logger, parts.observeRequest), warnOfUntrustedProxy(parts), helmet());
 
   for (const route of routes) {
     const steps = [
