@@ -1,8 +1,9 @@
 -- Up Migration
 
--- An ordinary role gets past these once an administrator has run them.
+-- A database's owner may create the last two, and gets past PostGIS once a superuser has.
 CREATE EXTENSION IF NOT EXISTS postgis;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS cube;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

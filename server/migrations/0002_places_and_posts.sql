@@ -1,5 +1,11 @@
 -- Up Migration
 
+-- A point on the unit sphere. Straight lines between these sort as distances over the ground do,
+-- and an index finds the nearest exactly, where geography's must look again at far-off rows.
+CREATE FUNCTION on_globe(lat double precision, lon double precision) RETURNS cube
+  IMMUTABLE PARALLEL SAFE
+  RETURN cube(ARRAY[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]);
+
 CREATE TABLE places (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL CHECK (name <> ''),
@@ -18,7 +24,8 @@ CREATE TABLE places (
   created_by uuid REFERENCES users,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX places_search ON places USING gist (geog, folded_name gist_trgm_ops (siglen = 256))
+CREATE INDEX places_search ON places
+  USING gist (on_globe(lat, lon), folded_name gist_trgm_ops (siglen = 256))
   WHERE merged_into IS NULL;
 CREATE INDEX places_by_creator ON places (created_by) WHERE created_by IS NOT NULL;
 CREATE INDEX places_by_merge ON places (merged_into) WHERE merged_into IS NOT NULL;
@@ -82,6 +89,12 @@ CREATE TABLE posts (
     AND (kind = 'event') = (starts_at IS NOT NULL)
     AND (ends_at IS NULL OR (kind = 'event' AND ends_at > starts_at))
   )
+);
+-- The map is read from its index alone only where a vacuum has followed the last write. By
+-- default, that waits until a fifth of all posts ever made have changed.
+ALTER TABLE posts SET (
+  autovacuum_vacuum_scale_factor = 0.002,
+  autovacuum_vacuum_insert_scale_factor = 0.002
 );
 CREATE INDEX posts_on_map ON posts USING gist (spot)
   INCLUDE (id, author_id, created_at, starts_at, expires_at, kind, resolved, reported_gone)

@@ -29,21 +29,19 @@ const selectSent = statement<Sent<Place>>(`
   SELECT (SELECT created_by FROM places WHERE id = $id) AS author_id, ${PLACE_JSON}::text AS json
   FROM places place WHERE place.id = ${currentPlaceId('$id')}`);
 
-const nearestWhere = (condition: string) =>
-  jsonStatement<Page<Place>>(
-    jsonObject({
-      items: `ARRAY(
-        SELECT ${PLACE_JSON} FROM (
-          SELECT * FROM places WHERE merged_into IS NULL AND ${condition}
-          ORDER BY geog <-> ST_MakePoint($lon, $lat)::geography LIMIT ${PAGE_SIZE}) place)`,
-      next_cursor: 'NULL',
-    }),
-    // A plan made without knowing the words sorts every match of a common one.
-    { prepare: false },
-  );
-const selectNearest = nearestWhere('true');
-// The index cannot serve LIKE ALL, so it is given the most telling word on its own.
-const selectMatching = nearestWhere('folded_name LIKE $longest AND folded_name LIKE ALL ($others)');
+// The index cannot serve LIKE ALL, so it is given three words on their own. Subqueries hide them
+// from the planner, which would otherwise sort every match of a phrase that it takes to be rare.
+const selectNearest = jsonStatement<Page<Place>>(
+  jsonObject({
+    items: `ARRAY(
+      SELECT ${PLACE_JSON} FROM places place
+      WHERE merged_into IS NULL AND folded_name LIKE ALL ($others)
+        AND folded_name LIKE (SELECT $first::text) AND folded_name LIKE (SELECT $second::text)
+        AND folded_name LIKE (SELECT $third::text)
+      ORDER BY on_globe(lat, lon) <-> (SELECT on_globe($lat, $lon)) LIMIT ${PAGE_SIZE})`,
+    next_cursor: 'NULL',
+  }),
+);
 
 const FACT_JSON = jsonObject({
   ...columns('answer', 'post_id', 'quick_answer', 'is_live'),
@@ -82,10 +80,10 @@ export const placeQueries = (pool: Pool) => ({
 
   /** The nearest places whose folded name contains every one of these folded words. */
   search(words: string[], near: Point): Found<Page<Place>> {
-    const [longest, ...others] = words
+    const [first = '%', second = '%', third = '%', ...others] = words
       .toSorted((a, b) => b.length - a.length)
       .map(word => `%${word}%`);
-    return longest ? selectMatching(pool, { ...near, longest, others }) : selectNearest(pool, near);
+    return selectNearest(pool, { ...near, first, second, third, others });
   },
 
   readPage: (caller: Caller, id: string): Found<PlacePage> =>
