@@ -4,7 +4,7 @@ import { signUp } from './support/signIn';
 import { expect, test } from './support/test';
 import type { TestServer } from './support/testServer';
 
-test.use({ viewport: { width: 1280, height: 900 } });
+test.use({ streets: true, viewport: { width: 1280, height: 900 } });
 
 async function openTab(page: Page, server: TestServer, name: string) {
   await page.goto(server.url);

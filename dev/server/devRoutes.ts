@@ -7,10 +7,10 @@ import type { SmsInbox } from './smsInbox';
 const PLACES_OFFERED = 6;
 
 /** What the map and the panel read. None of it is part of the product's API. */
-export const devRoutes = (inbox: SmsInbox, database: () => Pool) =>
+export const devRoutes = (inbox: SmsInbox, database: () => Pool, tiles = streetTile) =>
   Router()
     .get(/^\/tiles\/(\d|1[0-6])\/(\d{1,5})\/(\d{1,5})\.mvt$/, ({ params }, response) => {
-      const tile = streetTile(Number(params[0]), Number(params[1]), Number(params[2]));
+      const tile = tiles(Number(params[0]), Number(params[1]), Number(params[2]));
       response
         .type('application/vnd.mapbox-vector-tile')
         // The page may be open as 127.0.0.1 while the tiles are addressed to localhost.

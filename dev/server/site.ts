@@ -29,6 +29,8 @@ interface SiteOptions {
   /** Serves the browser's pages under `/dev/`. */
   pages: RequestHandler;
   parts?: ServerParts;
+  /** In place of the street map. */
+  tiles?(z: number, x: number, y: number): Uint8Array;
   onText?(text: TextMessage): void;
 }
 
@@ -38,6 +40,7 @@ export async function startSite({
   storage,
   pages,
   parts,
+  tiles,
   onText,
 }: SiteOptions) {
   const inbox = await startSmsInbox({ onText });
@@ -65,7 +68,7 @@ export async function startSite({
   }
 
   const app = express()
-    .use('/dev', devRoutes(inbox, database))
+    .use('/dev', devRoutes(inbox, database, tiles))
     .use((request, response, next) => {
       if (request.path === '/') request.url = '/dev/index.html';
       if (request.path.startsWith('/dev/')) return pages(request, response, next);

@@ -19,9 +19,10 @@ interface Fixtures {
 export const test = base.extend<ServerOptions & Fixtures>({
   demo: [false, { option: true }],
   gateway: ['fake', { option: true }],
+  streets: [false, { option: true }],
 
-  async server({ demo, gateway }, use) {
-    const server = await startTestServer({ demo, gateway });
+  async server({ demo, gateway, streets }, use) {
+    const server = await startTestServer({ demo, gateway, streets });
     await use(server);
     await server.close();
   },

@@ -18,6 +18,8 @@ export interface ServerOptions {
   /** Starts with the posts and people of `npm run dev`. */
   demo: boolean;
   gateway: 'fake' | 'production';
+  /** Draws the streets under the pins, which is slow without a graphics card. */
+  streets?: boolean;
 }
 
 export const fixAt = ({ lat, lon }: Point) => ({ lat, lon, accuracy_m: 20, age_ms: 0 });
@@ -38,14 +40,14 @@ const withShortcuts = (account: Account) => ({
 
 export type Person = ReturnType<typeof withShortcuts>;
 
-export async function startTestServer({ demo, gateway }: ServerOptions) {
+export async function startTestServer({ demo, gateway, streets }: ServerOptions) {
   const databaseName = uniqueDatabaseName('e2e');
   const storage = {
     databaseUrl: await createDatabase(databaseName, { template: process.env.E2E_TEMPLATE }),
     photoDir: await mkdtemp(join(tmpdir(), 'askyonder-photos-')),
   };
   if (demo) await loadDemo(storage);
-  prepareTiles();
+  if (streets) prepareTiles();
 
   const clock = movableClock();
   const pushLog: string[] = [];
@@ -54,6 +56,7 @@ export async function startTestServer({ demo, gateway }: ServerOptions) {
     address: await claimAddress(0),
     storage,
     pages: express.Router().use('/dev', express.static(process.env.E2E_APP_DIR!)),
+    tiles: streets ? undefined : () => new Uint8Array(),
     parts: { clock, createPushGateway: gateway === 'fake' ? fake : undefined },
   });
 
