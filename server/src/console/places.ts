@@ -1,7 +1,6 @@
 import { placeNameSchema, TEXT_LENGTHS, type Point } from '@askyonder/core';
 import { InvalidArgumentError, type Command } from 'commander';
-import { findPlaces, lockPlaces, mergePlace, moveLatecomers, renamePlace } from '../db/placeEdits';
-import { inTransaction } from '../db/pool';
+import { findPlaces, lockPlaces, mergePlace, renamePlace } from '../db/placeEdits';
 import type { Queryable } from '../db/statement';
 import { environmentSchema } from '../settings';
 import { SetupError } from '../setupError';
@@ -85,7 +84,6 @@ export function addPlaceCommands(program: Command, context: Context) {
         tellApps(apps => apps.resyncEveryone());
         return { name, kept_id: keptId, kept_name, posts_moved: await mergePlace(db, id, keptId) };
       });
-      await withDatabase(pool => inTransaction(pool, db => moveLatecomers(db, id)));
       const merged = `Merged "${inline(result.name)}" into "${inline(result.kept_name)}".`;
       show(result, `${merged} Posts moved: ${result.posts_moved}.`);
     });

@@ -56,9 +56,3 @@ const moveEverything = statement(`
 /** Gives the number of posts moved. */
 export const mergePlace = (db: Queryable, id: string, keptId: string) =>
   moveEverything.run(db, { id, keptId });
-
-/** A post or follow that waited for a merge to commit lands on the place that has just gone. */
-export async function moveLatecomers(db: Queryable, id: string) {
-  const [place] = await lockPlaces(db, [id]);
-  if (place?.merged_into) await mergePlace(db, id, place.merged_into);
-}
