@@ -164,6 +164,34 @@ describe('what earlier versions saved', () => {
     });
   });
 
+  test('an outbox that cannot be parsed is set aside before a new draft takes its place', async () => {
+    const { app, phone, person } = await signedInApp(server);
+    const key = `askyonder:outbox:${person.id}`;
+    const unknownVersion = JSON.stringify({ ...outboxVersion1, version: 99 });
+    phone.disk.stored.set(key, unknownVersion);
+
+    const draft = openComposer(await app.restart()).type({});
+    await settle(phone);
+
+    expect(phone.disk.stored.get(key)).toContain(draft.id);
+    expect(phone.disk.stored.get(`${key}:unread`)).toBe(unknownVersion);
+  });
+
+  test('a draft outlasts a start at which the phone could not read it', async () => {
+    const { app, phone } = await signedInApp(server);
+    const draft = openComposer(app).type({});
+    await settle(phone);
+    const failing = jest
+      .spyOn(phone.disk.parts.storage, 'getItem')
+      .mockRejectedValue(new Error('I/O'));
+
+    const blind = await app.restart();
+    expect(blind.getState().session.userId).toBeNull();
+    failing.mockRestore();
+
+    expect(openComposer(await blind.restart()).editor.current.initial).toEqual(draft);
+  });
+
   test.each([
     ['of another version', text => text.replace('"version":1', '"version":0')],
     ['that is cut short', text => text.slice(0, 100)],

@@ -9,19 +9,37 @@ export interface Document<Data> {
   schema: z.ZodType<Data>;
 }
 
-/** Null when it is missing, damaged or of another version. */
-export async function readDocument<Data>(
-  storage: KeyValueStore,
-  { key, version, schema }: Document<Data>,
-): Promise<Data | null> {
+function parseDocument<Data>(
+  text: string | null,
+  { version, schema }: Document<Data>,
+): Data | null {
   const envelope = z.object({ version: z.literal(version), data: schema });
   try {
-    const text = await storage.getItem(key);
     return text === null ? null : envelope.parse(JSON.parse(text)).data;
   } catch {
     return null;
   }
 }
+
+/** Null when it is missing, unreadable or of another version. */
+export const readDocument = async <Data>(storage: KeyValueStore, document: Document<Data>) =>
+  parseDocument(await storage.getItem(document.key).catch(() => null), document);
+
+/**
+ * For what cannot be fetched again, and so must never be written over unread. A failed read
+ * rejects, and text that this version cannot parse is set aside for one that can.
+ */
+export async function readIrreplaceable<Data>(storage: KeyValueStore, document: Document<Data>) {
+  const text = await storage.getItem(document.key);
+  const data = parseDocument(text, document);
+  if (text !== null && data === null) await storage.setItem(setAside(document).key, text);
+  return data;
+}
+
+export const setAside = <Data>(document: Document<Data>) => ({
+  ...document,
+  key: `${document.key}:unread`,
+});
 
 /** Null removes the document. */
 export const writeDocument = <Data>(

@@ -7,7 +7,7 @@ import { meApi } from '../lib/me';
 import { mutate } from '../lib/mutate';
 import { forgetShown, openLedger } from '../notifications/ledger';
 import { cacheOf, outboxOf, profileOf } from '../offline/documents';
-import { readDocument } from '../offline/storage';
+import { readDocument, readIrreplaceable, setAside } from '../offline/storage';
 import { selectLanguage } from './preferences';
 import { signedIn, signedOut } from './session';
 import { readStoredToken, readToken } from './token';
@@ -19,7 +19,7 @@ const openAccount =
     const { userId } = readToken(token);
     const [cache, outbox] = await Promise.all([
       readDocument(device.storage, cacheOf(userId)),
-      readDocument(device.storage, outboxOf(userId)),
+      readIrreplaceable(device.storage, outboxOf(userId)),
     ]);
     dispatch(signedIn({ token, userId, me, cache, outbox }));
   };
@@ -86,6 +86,7 @@ export const deleteAccount =
     dispatch(signedOut({ expired: false }));
     await Promise.allSettled([
       save(outboxOf(session.userId), null),
+      save(setAside(outboxOf(session.userId)), null),
       ...Object.keys(outbox.files).map(file => device.files.remove(file)),
     ]);
   };

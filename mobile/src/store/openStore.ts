@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { Device } from '../device/types';
 import { api } from '../lib/api';
 import { configApi } from '../lib/config';
@@ -49,6 +50,10 @@ export async function openStore(device: Device) {
   ]);
   const extra = { device, save: createSaver(device.storage) };
   const store = createStore(extra, { preferences: preferences ?? undefined, config });
-  await Promise.all([store.dispatch(readSystemSettings()), store.dispatch(restoreSignIn())]);
+  // If the drafts cannot be read just now, the app opens signed out and leaves them as they are.
+  await Promise.all([
+    store.dispatch(readSystemSettings()),
+    store.dispatch(restoreSignIn()).catch(noop),
+  ]);
   return { store, start: () => services(store, extra) };
 }
