@@ -48,7 +48,9 @@ test('Ask leads with what is known, and Me too brings the answers', async ({ ser
   await tap(carla, 'map-search-button');
   await findPlace(carla, museum.name);
   await tap(carla, 'map-new-question-button');
-  await expect(carla.byId('place-fact-row')).toHaveText(/Line: About 10 min.*Live · .* ago/);
+  await expect(carla.byId('place-fact-row')).toHaveText(
+    /Line: About 10 min.*Live · (just now|.* ago)/,
+  );
   await tap(carla, 'compose-asked-row');
   await untilSaved(carla, '/me-too', () => tap(carla, 'detail-metoo-button'));
   await bruno.answer(open, { body: 'By the entrance.' });
@@ -79,7 +81,7 @@ test('two people saying Gone dim a PSA until someone there confirms it', async (
   await tap(carla, 'post-row');
   await untilSaved(carla, '/sightings', () => tap(carla, 'detail-there-button'));
   await tap(carla, 'detail-back-button');
-  await expect(carla.byId('post-row')).toContainText(/Confirmed .* ago/);
+  await expect(carla.byId('post-row')).toContainText(/Confirmed (just now|.* ago)/);
   await expect.poll(carla.map.pins).toMatchObject([{ dimmed: false }]);
 });
 

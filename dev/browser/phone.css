@@ -140,3 +140,8 @@ dialog.controls {
     -webkit-line-clamp: 2;
   }
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -28,8 +28,9 @@ export const LONGEST_TEXTS = Object.fromEntries(
 export async function postEverything(server: TestServer, viewer: Person, texts: Texts) {
   const helper = await server.person('Bruno');
   const pest = await server.person('Carla');
-  await helper.patch('/me', { display_name: texts.displayName });
-  await pest.patch('/me', { display_name: texts.displayName });
+  for (const person of [viewer, helper, pest]) {
+    await person.patch('/me', { display_name: texts.displayName });
+  }
   await viewer.put(`/users/${pest.me.id}/block`);
 
   const square = await server.place('Plaza Independencia');

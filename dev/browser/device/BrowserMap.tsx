@@ -77,7 +77,7 @@ function Label({ map, point, element }: MapLabel & { map: GlMap }) {
 }
 
 export function BrowserMap(props: MapViewProps) {
-  const { ref, mapStyle, overlays, labels, interactive, testID } = props;
+  const { ref, name, mapStyle, overlays, labels, interactive, testID } = props;
   const container = useRef<HTMLDivElement>(null);
   const latest = useRef(props);
   const current = useRef<GlMap>(null);
@@ -107,6 +107,8 @@ export function BrowserMap(props: MapViewProps) {
       layers: [...mapStyle.layers, ...overlays.flatMap(({ layers }) => layers)],
     } as StyleSpecification);
   }, [map, mapStyle, overlays]);
+
+  useEffect(() => current.current?.getCanvas().setAttribute('aria-label', name), [name]);
 
   useImperativeHandle(
     ref,

@@ -54,6 +54,7 @@ export function PhoneMap({ ref, interactive, onPress, onLongPress, ...props }: M
       ref={map}
       style={styles.map}
       testID={props.testID}
+      accessibilityLabel={props.name}
       mapStyle={props.mapStyle}
       // Android's default surface ignores rounded corners and screen transitions.
       androidView="texture"

@@ -54,6 +54,8 @@ export interface MapHandle {
  */
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
+  /** What a screen reader calls the map. */
+  name: string;
   mapStyle: StyleSpecification;
   initialCamera: MapCamera;
   interactive: boolean;

@@ -1,4 +1,4 @@
-import { foldForSearch, type Language } from '@askyonder/core';
+import { foldForSearch, foldNames, type Language } from '@askyonder/core';
 import ar from 'cldr-localenames-full/main/ar/territories.json';
 import de from 'cldr-localenames-full/main/de/territories.json';
 import en from 'cldr-localenames-full/main/en/territories.json';
@@ -55,9 +55,7 @@ export function searchCountries(query: string, language: Language) {
       callingCode: getCountryCallingCode(country),
     }))
     .filter(({ country, name, callingCode }) =>
-      foldForSearch(`${name} ${countryName(country, 'en')} ${country} ${callingCode}`).includes(
-        wanted,
-      ),
+      foldNames([name, countryName(country, 'en'), country, callingCode]).includes(wanted),
     )
     .sort((a, b) => compare(a.name, b.name));
 }

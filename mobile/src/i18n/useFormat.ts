@@ -1,4 +1,4 @@
-import { distanceM, type Point, type Post } from '@askyonder/core';
+import { distanceM, MINUTE, type Point, type Post } from '@askyonder/core';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../hooks/useNow';
 import { useDevice } from '../store/hooks';
@@ -35,8 +35,8 @@ export function useFormat() {
     time,
     dayAndTime,
     number: (value: number) => value.toLocaleString(language),
-    // A phone whose clock runs behind must not show a post as made in the future.
-    age: (instant: string) => local(Math.min(Date.parse(instant), now)).from(now),
+    age: (instant: string) =>
+      now - Date.parse(instant) < MINUTE ? t('time.justNow') : local(instant).from(now),
     /** `underDay` is a heading that the event stands under, and need not repeat. */
     eventSpan({ starts_at, ends_at }: Pick<Post, 'starts_at' | 'ends_at'>, underDay?: string) {
       if (!starts_at) return null;

@@ -5,10 +5,10 @@ import { SPACE } from './theme';
 const LINE_START = Platform.select({ native: 'left', default: 'start' }) as TextStyle['textAlign'];
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   /** Fills a wrapping row, and pushes its neighbours down before it gets too narrow. */
-  roomy: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  roomy: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   stack: { gap: SPACE.s },

@@ -63,7 +63,8 @@ export const COLORS: Record<ColorScheme, Colors> = { light, dark };
 export const SPACE = { xs: 4, s: 8, sm: 12, m: 16, l: 24, xl: 32 } as const;
 export const RADIUS = { card: 12, floating: 16, chip: 18, pill: 30 } as const;
 export const TOUCH_TARGET = 44;
-export const FLOATING_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.18)';
+/** The faint ring parts a control from the dark map, where a shadow does not show. */
+export const FLOATING_SHADOW = '0 0 0 1px rgba(255, 255, 255, 0.16), 0 2px 8px rgba(0, 0, 0, 0.2)';
 export const SLIDE_MS = 250;
 
 export const SchemeContext = createContext<ColorScheme>('light');

@@ -16,6 +16,7 @@ import { useAnswerDraft } from '../../offline/useDraft';
 import { useIsOffline } from '../../store/connection';
 import { layout } from '../../styles/layout';
 import { SPACE, TOUCH_TARGET } from '../../styles/theme';
+import { useIsMine } from '../account/useIsMine';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
 import { CharacterCount } from '../common/CharacterCount';
@@ -33,7 +34,6 @@ import { PresenceNotice } from './PresenceNotice';
 
 const { max } = TEXT_LENGTHS.answer;
 const SHOW_COUNTER_FROM = max * 0.8;
-const FITS_ONE_LINE = 18;
 
 export function AnswerBox({ post }: { post: Post }) {
   const editor = useAnswerDraft(post.id);
@@ -44,9 +44,10 @@ function AnswerForm({ post, editor }: { post: Post; editor: ReturnType<typeof us
   const { t } = useTranslation();
   const presence = usePresence(post.place);
   const offline = useIsOffline();
+  const quickQuestion = useIsMine(post) ? null : post.quick_question;
   const [draft, setDraft] = useState(editor.initial);
   // A quick question is about this minute, so someone who is there answers it live unless they opt out.
-  const [wantsLive, setWantsLive] = useState(post.quick_question !== null);
+  const [wantsLive, setWantsLive] = useState(quickQuestion !== null);
 
   const mayChooseLive =
     !post.live_only &&
@@ -78,11 +79,11 @@ function AnswerForm({ post, editor }: { post: Post; editor: ReturnType<typeof us
       {live && offline && !absent && (
         <Notice testID="answer-offline-notice" icon={CloudOff} message={t('answers.liveOffline')} />
       )}
-      {post.quick_question && !absent && (
+      {quickQuestion && !absent && (
         <View>
           <AppText variant="meta">{t('answers.quickHint')}</AppText>
           <View style={layout.wrap}>
-            {QUICK_ANSWERS_TO[post.quick_question].map(code => (
+            {QUICK_ANSWERS_TO[quickQuestion].map(code => (
               <Chip
                 key={code}
                 label={t(`quickAnswer.${code}`)}
@@ -143,11 +144,7 @@ function AnswerForm({ post, editor }: { post: Post; editor: ReturnType<typeof us
           readOnly={locked}
           aria-disabled={locked}
           multiline
-          style={[
-            styles.input,
-            draft.body.length > FITS_ONE_LINE && styles.tallInput,
-            absent && styles.disabled,
-          ]}
+          style={[styles.input, absent && styles.disabled]}
         />
         <IconButton
           look="primary"
@@ -170,10 +167,10 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: TOUCH_TARGET,
-    maxHeight: TOUCH_TARGET,
+    maxHeight: 3 * TOUCH_TARGET,
     marginHorizontal: SPACE.xs,
     paddingVertical: 10,
   },
-  tallInput: { minHeight: 88, maxHeight: 132, verticalAlign: 'top' },
+
   disabled: { opacity: 0.5 },
 });

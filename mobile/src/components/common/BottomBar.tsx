@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE, themedStyles } from '../../styles/theme';
 
-/** Holds a screen's main action above the keyboard. With very large text it scrolls. */
+/** Holds a screen's main action above the keyboard. Short of room, it scrolls to that action. */
 export function BottomBar({ children, seamless }: { children: ReactNode; seamless?: boolean }) {
   const styles = useStyles();
+  const bar = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={bar}
+      onLayout={() => bar.current?.scrollToEnd({ animated: false })}
       keyboardShouldPersistTaps="always"
       bounces={false}
       style={[styles.bar, !seamless && styles.ruled]}

@@ -25,15 +25,13 @@ export function ListRow({ label, hint, value, icon, endIcon, danger, children, .
   const content = (
     <>
       {icon && <Icon shape={icon} color={danger ? 'danger' : 'link'} />}
-      <View style={layout.fill}>
-        <AppText color={danger ? 'danger' : 'text'}>{label}</AppText>
-        {hint ? <AppText variant="meta">{hint}</AppText> : null}
+      <View style={[layout.fill, layout.wrap]}>
+        <View style={styles.words}>
+          <AppText color={danger ? 'danger' : 'text'}>{label}</AppText>
+          {hint ? <AppText variant="meta">{hint}</AppText> : null}
+        </View>
+        {value ? <AppText variant="secondary">{value}</AppText> : null}
       </View>
-      {value ? (
-        <AppText variant="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {endIcon && (
         <Icon shape={endIcon} color={press['aria-checked'] ? 'link' : 'placeholder'} size={18} />
       )}
@@ -59,5 +57,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 10,
   },
-  value: { maxWidth: '45%' },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,37 +1,28 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
 import { AppText } from './AppText';
 
 const SEPARATOR = '•';
 
-/** Short facts on one line. Each is its own text, so that one script's direction cannot reorder the rest. */
+/** Short facts in a row. Each is its own text, so that one's direction cannot reorder the rest. */
 export function MetaLine({ parts }: { parts: (string | null | undefined | false)[] }) {
-  const shown = parts.flatMap(part => part || []);
-  const longest = Math.max(...shown.map(part => part.length));
+  const shown = parts.filter(Boolean);
   return (
-    <View style={styles.line}>
+    <View style={[layout.wrap, styles.close]}>
       {shown.map((part, index) => (
-        <Fragment key={index}>
-          {index > 0 && (
+        <View key={index} style={[layout.row, styles.close]}>
+          <AppText variant="meta" numberOfLines={1} style={layout.shrink}>
+            {part}
+          </AppText>
+          {index < shown.length - 1 && (
             <AppText aria-hidden variant="meta">
               {SEPARATOR}
             </AppText>
           )}
-          <AppText
-            variant="meta"
-            numberOfLines={1}
-            style={part.length === longest ? styles.givesWayFirst : styles.givesWayLast}
-          >
-            {part}
-          </AppText>
-        </Fragment>
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 5, overflow: 'hidden' },
-  givesWayFirst: { flexShrink: 1 },
-  givesWayLast: { flexShrink: 0, maxWidth: '45%' },
-});
+const styles = StyleSheet.create({ close: { columnGap: 5, maxWidth: '100%' } });

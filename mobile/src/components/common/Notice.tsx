@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { layout } from '../../styles/layout';
 import { FLOATING_SHADOW, RADIUS, SPACE, themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,7 +34,7 @@ export function Notice({ icon, message, tone = 'plain', action, style, testID }:
     >
       <View style={styles.news}>
         <Icon shape={icon} color={urgent ? 'danger' : 'link'} size={18} />
-        <AppText variant="secondary" color="text" style={styles.message}>
+        <AppText variant="secondary" color="text" style={layout.fill}>
           {message}
         </AppText>
       </View>
@@ -61,7 +62,7 @@ const useStyles = themedStyles(colors => ({
     flexBasis: 180,
     paddingVertical: 10,
   },
-  message: { flex: 1 },
+
   plain: { backgroundColor: colors.tint },
   floating: { backgroundColor: colors.raised, boxShadow: FLOATING_SHADOW },
   danger: { backgroundColor: colors.dangerTint },

@@ -24,7 +24,7 @@ const useStyles = themedStyles(colors => ({
     height: SPACE.s,
     borderRadius: SPACE.xs,
     overflow: 'hidden',
-    backgroundColor: colors.rule,
+    backgroundColor: `${colors.outline}66`,
   },
   fill: { height: '100%', borderRadius: SPACE.xs, backgroundColor: colors.link },
 }));

@@ -10,6 +10,8 @@ import { FLOATING_SHADOW, RADIUS, SLIDE_MS, SPACE, themedStyles } from '../../st
 import { IconButton } from '../common/IconButton';
 import { X } from '../common/icons';
 
+export const MAX_CARD_HEIGHT = 340;
+
 const SLIDE_DISTANCE = 200;
 const DISMISS_DISTANCE = 60;
 
@@ -74,7 +76,7 @@ export function FloatingCard({ heading, onClose, children, testID }: Props) {
 const useStyles = themedStyles(colors => ({
   card: {
     flexShrink: 1,
-    maxHeight: 340,
+    maxHeight: MAX_CARD_HEIGHT,
     paddingBottom: SPACE.xs,
     borderRadius: RADIUS.floating,
     backgroundColor: colors.raised,

@@ -5,9 +5,11 @@ import { usePosition } from '../../location/hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { useViewport, viewportChanged } from '../../store/mapState';
-import { COLORS, useScheme } from '../../styles/theme';
+import { COLORS, SPACE, useScheme } from '../../styles/theme';
 import { EventLabel } from './EventLabel';
-import { findTapped, LABEL_SIZE, markersToLabel, type Marker } from './markers';
+import { MAX_CARD_HEIGHT } from './FloatingCard';
+import { CREDITS_HEIGHT } from './MapCredits';
+import { findTapped, markersToLabel, type Marker } from './markers';
 import {
   areaOverlay,
   clusterOverlay,
@@ -85,9 +87,9 @@ export function PostsMap({
   function select(marker: Marker) {
     onSelect(marker);
     if (!viewport) return;
-    // The card covers the lower half of the map.
-    const covered = toPixel(marker, viewport).y;
-    if (covered > 0) moveTo(fromPixel({ x: 0, y: covered + LABEL_SIZE.height }, viewport), zoom);
+    const toBottom = toPixel({ ...marker, lat: viewport.bbox[1] }, { center: marker, zoom }).y;
+    const underCard = MAX_CARD_HEIGHT + CREDITS_HEIGHT + SPACE.s - toBottom;
+    if (underCard > 0) moveTo(fromPixel({ x: 0, y: underCard }, viewport), zoom);
   }
 
   function onPress(point: Point) {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import dropped from '../../assets/pins/dropped.png';
 import eventDark from '../../assets/pins/event-dark.png';
@@ -34,6 +35,7 @@ type Props = Pick<MapViewProps, 'initialCamera'> &
 
 /** The device's map view with our street style, pins and credits. It fills its parent. */
 export function StreetMap(props: Props) {
+  const { t } = useTranslation();
   const { MapView, serverUrl } = useDevice();
   const config = useConfig();
   const scheme = useScheme();
@@ -55,6 +57,7 @@ export function StreetMap(props: Props) {
     <View style={StyleSheet.absoluteFill}>
       <DirectionView direction="ltr" style={layout.fill}>
         <MapView
+          name={t('tabs.map')}
           interactive
           overlays={NONE}
           labels={NONE}

@@ -40,7 +40,7 @@ export function LocationPanel() {
           testID="settings-location-row"
           label={t(`location.${permission}`)}
           hint={granted ? t('location.privacy') : t('location.neededFor')}
-          {...(!granted && { value: access.label, endIcon: ChevronRight, onPress: access.onPress })}
+          {...(!granted && { endIcon: ChevronRight, onPress: access.onPress })}
         />
         <SwitchRow
           label={t('location.background')}
