@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { cleanText, countCharacters, foldForSearch, lengthProblem, TEXT_LENGTHS } from '../src';
+import {
+  cleanText,
+  countCharacters,
+  foldForSearch,
+  foldNames,
+  lengthProblem,
+  searchWords,
+  TEXT_LENGTHS,
+} from '../src';
 import { check } from './support';
 
 test.each(Object.entries(TEXT_LENGTHS))(
@@ -26,6 +34,13 @@ test('endless combining marks are too long, though they are one character', () =
   ]);
 });
 
+test.each(['\u200b\u200b', '\u3164 \u3164', '\u2800\u2060'])(
+  'the invisible %j counts as empty',
+  text => {
+    expect(lengthProblem(text, TEXT_LENGTHS.displayName)).toBe('text_too_short');
+  },
+);
+
 test('control characters are dropped, and line breaks and markup are kept', () => {
   expect(cleanText('Road closed\u0000 today')).toBe('Road closed today');
   expect(cleanText("\u001b Joe's B&B\n<24/7>\ud800 ")).toBe("Joe's B&B\n<24/7>");
@@ -39,7 +54,7 @@ test('cleaned text survives UTF-8 and a second cleaning', () => {
 });
 
 describe('search', () => {
-  const finds = (query, name) => foldForSearch(name).includes(foldForSearch(query));
+  const finds = (query, name) => searchWords(query).every(word => foldNames([name]).includes(word));
 
   test.each([
     ['istanbul', 'İstanbul'],
@@ -48,6 +63,8 @@ describe('search', () => {
     ['公园', '中山公园'],
     ["joe's", 'Joe’s B&B'],
     ['joes', "Joe's B&B"],
+    ['opera place', 'Place de l’Opéra'],
+    ["l'opera", 'Place de l’Opéra'],
     ['lodz', 'Łódź'],
     ['strasse', 'Lange Straße'],
     ['ｽﾀｰ', 'スターバックス'],

@@ -3,6 +3,7 @@ import { toAsciiDigits } from './text';
 // Accents, Arabic vowel signs and invisible formatting. Hindi and Thai marks spell the word.
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|[\ufe00-\ufe0f]|\p{Cf}/gu;
 const APOSTROPHES = /['`´‘’ʼʻ′＇]/g;
+const ELISION = new RegExp(`${APOSTROPHES.source}(?=\\S\\S)`, 'g');
 const UNSPACED_SCRIPT =
   /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3ffff}]/gu;
 
@@ -38,3 +39,12 @@ export function foldForSearch(text: string) {
     .match(/[\p{L}\p{M}\p{N}]+/gu);
   return words ? ` ${words.join(' ')}` : '';
 }
+
+/** What a place is found by. An apostrophe may join a word, as in Joe's, or part two, as in l'Opéra. */
+export function foldNames(names: string[]) {
+  const spellings = names.flatMap(name => [name, name.replace(ELISION, ' ')]);
+  return [...new Set([...new Set(spellings)].map(foldForSearch))].join('');
+}
+
+/** A place matches when its folded names hold every one of these. */
+export const searchWords = (query: string) => query.split(/\s+/).map(foldForSearch).filter(Boolean);

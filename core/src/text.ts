@@ -8,7 +8,13 @@ const UNSTORABLE = /(?![\r\n])[\p{Cc}\p{Cs}]/gu;
 
 export const cleanText = (text: string) => text.replace(UNSTORABLE, '').trim();
 
-export const countCharacters = (text: string) => countGraphemes(cleanText(text));
+// Spaces, formatting marks, and the Hangul and Braille blanks.
+const INVISIBLE = /^[\s\p{Cf}\u115f\u1160\u3164\uffa0\u2800]*$/u;
+
+export function countCharacters(text: string) {
+  const cleaned = cleanText(text);
+  return INVISIBLE.test(cleaned) ? 0 : countGraphemes(cleaned);
+}
 
 export function lengthProblem(text: string, { min, max }: Length) {
   if (new TextEncoder().encode(cleanText(text)).length > max * BYTES_PER_CHARACTER) {

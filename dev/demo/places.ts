@@ -1,4 +1,4 @@
-import { foldForSearch, type Page, type Place } from '@askyonder/core';
+import { searchWords, type Page, type Place } from '@askyonder/core';
 import { placeQueries } from '@askyonder/server/db/places';
 import { withConnection } from '@askyonder/server/db/pool';
 import { placesFromFeatures } from '@askyonder/server/importer/features';
@@ -28,7 +28,7 @@ export const loadPlaces = (databaseUrl: string) =>
 
 /** The app's own search, without its sign-in. */
 export async function searchPlaces(db: Pool, query: string) {
-  const words = query.split(/\s+/).map(foldForSearch).filter(Boolean);
+  const words = searchWords(query);
   const found = words.length > 0 && (await placeQueries(db).search(words, HOME_CITY));
   return found ? (JSON.parse(String(found)) as Page<Place>).items : [];
 }

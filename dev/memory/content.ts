@@ -2,7 +2,7 @@ import {
   authorSchema,
   boxContains,
   distanceM,
-  foldForSearch,
+  foldNames,
   hasEnded,
   isInWindow,
   isOpenQuestion,
@@ -57,7 +57,7 @@ export function contentQueries(users: Map<string, Me>): ContentQueries {
         onePage(
           [...places.values()]
             .map(({ json }) => json)
-            .filter(({ name }) => words.every(word => foldForSearch(name).includes(word)))
+            .filter(({ name }) => words.every(word => foldNames([name]).includes(word)))
             .sort((a, b) => distanceM(near, a) - distanceM(near, b))
             .slice(0, PAGE_SIZE),
         ),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cellRoomsCovering, placeRoom } from '@askyonder/core';
+import { io } from 'socket.io-client';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { withConnection } from '../src/db/pool';
 import { SIZE_LIMITS } from '../src/limits/table';
@@ -19,6 +20,12 @@ beforeEach(async () => {
 
 test.each([undefined, 'nonsense', { nested: true }])('the token %j cannot connect', async token => {
   await expect(app.connect(token)).rejects.toMatchObject({ data: { code: 'signed_out' } });
+});
+
+test('a client with nothing set but its token connects and joins', async () => {
+  const socket = io(otherServer, { auth: { token: ana.token } });
+  expect(await socket.emitWithAck('join', placeRoom(place.id))).toEqual({ ok: true });
+  socket.close();
 });
 
 test("a place's room hears each change once, as ids only, from another server", async () => {

@@ -8,6 +8,7 @@ import {
   flag,
   idSchema,
   instantSchema,
+  nullAsAbsent,
   photoKeysSchema,
   photoSchema,
 } from './common';
@@ -40,9 +41,9 @@ export const answerBodyProblem = (answer: { body: string; quick_answer?: string 
 export const newAnswerSchema = z
   .object({
     id: idSchema,
-    body: cleanTextSchema.default(''),
+    body: nullAsAbsent(cleanTextSchema.default('')),
     quick_answer: quickAnswerSchema.nullish(),
-    photos: photoKeysSchema.default([]),
+    photos: nullAsAbsent(photoKeysSchema.default([])),
     fix: fixSchema.nullish().describe('Makes the answer live'),
   })
   .superRefine((answer, context) => flag(context, 'body', answerBodyProblem(answer)));

@@ -5,13 +5,20 @@ import { LEVELS } from '../reputation';
 
 export const idSchema = z.guid().toLowerCase();
 
+/** Many clients send null for an optional field that they mean to leave out. */
+export const nullAsAbsent = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value: z.input<Schema> | null) => value ?? undefined, schema);
+
 /** A time in a reply. */
 export const instantSchema = z.iso.datetime();
 
 /** A time in a request, with any offset, rewritten in UTC. */
-export const timeInputSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .regex(/^[12]/, { abort: true, error: 'Expected a year from 1000 to 2999' })
+export const timeInputSchema = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'Expected an ISO 8601 time with an offset, such as 2027-03-20T16:00:00Z',
+  )
+  .refine(time => /^[12]/.test(time), { abort: true, error: 'Expected a year from 1000 to 2999' })
   .overwrite(time => new Date(time).toISOString());
 
 export const latSchema = z.number().min(-90).max(90);
@@ -37,7 +44,7 @@ export const fixSchema = z.object({
   lon: lonSchema,
   accuracy_m: z.number().min(0),
   age_ms: z.number().min(0),
-  mocked: z.boolean().optional(),
+  mocked: z.boolean().nullish(),
 });
 export type Fix = z.infer<typeof fixSchema>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { areaProblem, cornersOf, pointInside, polygonFromCorners } from '../area';
 import { TEXT_LENGTHS } from '../limits';
 import { textSchema } from '../text';
-import { flag, idSchema, latSchema, lonSchema, numberTextSchema } from './common';
+import { flag, idSchema, latSchema, lonSchema, nullAsAbsent, numberTextSchema } from './common';
 
 export const polygonSchema = z.object({
   type: z.literal('Polygon'),
@@ -27,8 +27,8 @@ export const newPlaceSchema = z
   .object({
     id: idSchema,
     name: placeNameSchema,
-    lat: latSchema.optional(),
-    lon: lonSchema.optional(),
+    lat: nullAsAbsent(latSchema.optional()),
+    lon: nullAsAbsent(lonSchema.optional()),
     polygon: polygonSchema.nullish(),
   })
   .transform(({ id, name, lat, lon, polygon }, context): Omit<Place, 'category' | 'street'> => {

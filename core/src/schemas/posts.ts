@@ -10,6 +10,7 @@ import {
   flag,
   idSchema,
   instantSchema,
+  nullAsAbsent,
   photoKeysSchema,
   timeInputSchema,
 } from './common';
@@ -64,15 +65,15 @@ export type PostDetail = z.infer<typeof postDetailSchema>;
 const newPostBase = z.object({
   id: idSchema,
   place_id: idSchema,
-  photos: photoKeysSchema.default([]),
+  photos: nullAsAbsent(photoKeysSchema.default([])),
 });
 
 const newQuestionSchema = newPostBase
   .extend({
     kind: z.literal('question'),
-    body: cleanTextSchema.default(''),
+    body: nullAsAbsent(cleanTextSchema.default('')),
     quick_question: quickQuestionSchema.nullish(),
-    live_only: z.boolean().default(false),
+    live_only: nullAsAbsent(z.boolean().default(false)),
   })
   .superRefine(({ body, quick_question }, context) =>
     flag(context, 'body', lengthProblem(body, lengthBeside(quick_question, TEXT_LENGTHS.question))),
@@ -88,7 +89,7 @@ const newEventSchema = newPostBase
   .extend({
     kind: z.literal('event'),
     title: textSchema(TEXT_LENGTHS.eventTitle),
-    body: textSchema(TEXT_LENGTHS.eventDescription).default(''),
+    body: nullAsAbsent(textSchema(TEXT_LENGTHS.eventDescription).default('')),
     starts_at: timeInputSchema,
     ends_at: timeInputSchema.nullish(),
   })

@@ -1,6 +1,7 @@
 import {
   distanceM,
-  foldForSearch,
+  foldNames,
+  searchWords,
   listOf,
   placePageSchema,
   placeRoom,
@@ -105,9 +106,9 @@ function useSettled(text: string) {
 }
 
 function searchAmong(places: Place[], text: string, near: Point | null) {
-  const folded = foldForSearch(text);
-  if (text && !folded) return [];
-  const found = places.filter(place => foldForSearch(place.name).includes(folded));
+  const words = searchWords(text);
+  if (text && words.length === 0) return [];
+  const found = places.filter(({ name }) => words.every(word => foldNames([name]).includes(word)));
   return near ? found.sort((a, b) => distanceM(near, a) - distanceM(near, b)) : found;
 }
 

@@ -1,4 +1,4 @@
-import { foldForSearch, type Point } from '@askyonder/core';
+import { foldNames, searchWords, type Point } from '@askyonder/core';
 import { statement, type Queryable } from './statement';
 
 export interface PlaceRecord extends Point {
@@ -21,7 +21,7 @@ const selectMatching = statement<PlaceRecord>(`
 
 /** Nearest first, or else the shortest names, which are the closest matches. */
 export async function findPlaces(db: Queryable, text: string, limit: number, near?: Point) {
-  const words = text.split(/\s+/).map(foldForSearch).filter(Boolean);
+  const words = searchWords(text);
   if (words.length === 0) return [];
   const patterns = words.map(word => `%${word}%`);
   return selectMatching.all(db, { patterns, limit, lat: near?.lat, lon: near?.lon });
@@ -39,7 +39,7 @@ const updateName = statement(`
   WHERE id = $id`);
 
 export const renamePlace = (db: Queryable, id: string, name: string) =>
-  updateName.run(db, { id, name, foldedName: foldForSearch(name) });
+  updateName.run(db, { id, name, foldedName: foldNames([name]) });
 
 const moveEverything = statement(`
   WITH redirected AS (

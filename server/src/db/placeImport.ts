@@ -1,12 +1,10 @@
 import { createHash } from 'node:crypto';
-import { foldForSearch, SAME_PLACE_RADIUS_M } from '@askyonder/core';
+import { foldNames, SAME_PLACE_RADIUS_M } from '@askyonder/core';
 import type { SourcePlace } from '../importer/sourceRow';
 import { statement, type Queryable } from './statement';
 
 // The temporary tables differ in every import, so there is no plan worth keeping.
 const step = <Row extends object>(sql: string) => statement<Row>(sql, { prepare: false });
-
-export const foldNames = (names: string[]) => [...new Set(names.map(foldForSearch))].join('');
 
 /** Imports take turns, or two at once could each add the same place. */
 export const openStaging = step(`

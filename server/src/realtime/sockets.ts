@@ -53,7 +53,6 @@ function serveRooms(socket: AppSocket, { limiter, logger }: Parts) {
 
 export function createSockets(parts: Parts) {
   const io: SocketServer = new Server({
-    transports: ['websocket'],
     serveClient: false,
     connectTimeout: 10 * SECOND,
     maxHttpBufferSize: SIZE_LIMITS.socketMessageBytes,
