@@ -118,6 +118,17 @@ describe('ganging up', () => {
     expect(await isVisible()).toBe(true);
   });
 
+  test('an item shows again when one of its three reporters deletes their account', async () => {
+    await allReport('post', post);
+    expect(await isVisible()).toBe(false);
+    await ok(reporters[0].delete('/me'));
+    expect(await isVisible()).toBe(true);
+    expect((await author.read(post)).moderation).toBeNull();
+
+    await reader.report('post', post);
+    expect(await isVisible()).toBe(false);
+  });
+
   test('dismissed reports never count again', async () => {
     await allReport('post', post);
     await decide('post', post, 'restored');

@@ -5,6 +5,7 @@ import { columns, jsonObject, meJson, times } from './json';
 import { forgetNotificationData, NOTIFICATION_EXPORT } from './notificationData';
 import { inTransaction } from './pool';
 import { POST_ADDRESS, type ItemType } from './postJson';
+import { recountWithout } from './reports';
 import { endSessionsOf } from './signIn';
 import { jsonStatement, statement, type Queryable } from './statement';
 import { deleteItems } from './takeDown';
@@ -83,7 +84,7 @@ const anonymise = statement(`
 export const accountQueries = (pool: Pool) => ({
   export: (caller: Caller) => selectExport(pool, caller),
 
-  /** Gives the addresses of the content that went with it. */
+  /** Gives the addresses of the items that went with it, or that its reports no longer hide. */
   delete: (caller: Caller, { content }: { content: boolean }) =>
     inTransaction(pool, async (db): Promise<PostAddress[]> => {
       // Answers, the user, then posts: the order in which a tip locks them.
@@ -92,6 +93,6 @@ export const accountQueries = (pool: Pool) => ({
       await endSessionsOf(db, caller.userId);
       await forgetNotificationData(db, caller);
       const posts = content ? await deleteAllOf(db, caller, 'post') : [];
-      return [...answers, ...posts];
+      return [...answers, ...posts, ...(await recountWithout(db, caller))];
     }),
 });

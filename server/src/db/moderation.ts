@@ -23,15 +23,16 @@ const changeVisibility = {
 
 /**
  * Hides, restores or removes an item, in the caller's transaction, and leaves its author the
- * reason. Gives the address to announce after the commit, or nothing when nothing changed.
+ * reason; null restores it with no verdict. Gives the address to announce after the commit, or
+ * nothing when nothing changed.
  */
 export async function moderate(
   db: Queryable,
   { type, id }: { type: ItemType; id: string },
-  moderation: Moderation,
+  moderation: Moderation | null,
 ) {
-  const change = VISIBILITY_CHANGES[moderation.state];
+  const change = VISIBILITY_CHANGES[moderation?.state ?? 'restored'];
   const address = await changeVisibility[type].first(db, { id, moderation, ...change });
-  if (address && moderation.state === 'removed') await afterTakeDown(db, type, [id]);
+  if (address && moderation?.state === 'removed') await afterTakeDown(db, type, [id]);
   return address;
 }

@@ -6,7 +6,8 @@ import { columns, jsonObject, times } from './json';
 import { moderate } from './moderation';
 import { photoKeysOf } from './photos';
 import { inTransaction } from './pool';
-import { statement } from './statement';
+import type { ItemType } from './postJson';
+import { statement, type Queryable } from './statement';
 import { currentPlaceId, visibleTo } from './visibility';
 
 interface Target {
@@ -55,6 +56,24 @@ const countReporters = statement<{ count: number }>(`
   SELECT count(*)::integer FROM reports JOIN users reporter ON reporter.id = reporter_id
   WHERE ${ON_TARGET} AND state = 'open' AND NOT reporter.deleted`);
 
+const hasEnoughReporters = async (db: Queryable, item: { type: ItemType; id: string }) =>
+  (await countReporters.one(db, item)).count >= REPORTERS_TO_HIDE;
+
+const selectReportedItems = statement<{ type: ItemType; id: string }>(`
+  SELECT target_type AS type, target_id AS id FROM reports
+  WHERE reporter_id = $userId AND state = 'open' AND target_type IN ('post', 'answer')
+  ORDER BY target_id`);
+
+/** Shows again what is short of reporters now that the caller's account is deleted. */
+export async function recountWithout(db: Queryable, caller: Caller) {
+  const addresses = [];
+  for (const item of await selectReportedItems.all(db, caller)) {
+    await selectTarget[item.type].run(db, { ...caller, target_id: item.id });
+    if (!(await hasEnoughReporters(db, item))) addresses.push(await moderate(db, item, null));
+  }
+  return addresses.filter(address => address !== undefined);
+}
+
 export const reportQueries = (pool: Pool) => ({
   /** Gives the item's address when this is the report that hides it. */
   file: (caller: Caller, { target_type: type, target_id, reason }: NewReport) =>
@@ -70,8 +89,7 @@ export const reportQueries = (pool: Pool) => ({
 
       const item = type === 'post' || type === 'answer' ? { type, id: target.id } : undefined;
       await insertReport.run(db, { ...report, photoKeys: item ? await photoKeysOf(db, item) : [] });
-      if (!item || (await countReporters.one(db, report)).count < REPORTERS_TO_HIDE)
-        return undefined;
+      if (!item || !(await hasEnoughReporters(db, item))) return undefined;
       return moderate(db, item, { state: 'under_review', reason: null, note: null });
     }),
 });

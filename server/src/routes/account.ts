@@ -27,9 +27,9 @@ export const accountRoutes = [
       content: z.stringbool().default(false).describe('Delete your posts, answers and photos too'),
     }),
     async handle({ caller, query }, { accounts, announcer }: Parts) {
-      const deletedContent = await accounts.delete(caller, query);
+      const changed = await accounts.delete(caller, query);
       announcer.disconnectUser(caller.userId);
-      for (const address of deletedContent) announcer.announce('post:changed', address);
+      for (const address of changed) announcer.announce('post:changed', address);
     },
   }),
 ];
