@@ -13,11 +13,8 @@ const AS_SAVED: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
 };
-
-/** The parser leaves the quotes on a cell that goes on after them, even with nothing but spaces. */
-const tidy = (cell: string) => cell.replace(/^"(.*)"\s+$/s, '$1').trim();
 
 /** The row and the separator that give the most known headings. Rows above it are titles. */
 function findHeader(start: string, chosen: Columns) {
@@ -29,12 +26,15 @@ function findHeader(start: string, chosen: Columns) {
       // The sample may end inside a quoted cell.
       skip_records_with_error: true,
     }).map((cells, index) => {
-      const headings = cells.map(tidy);
+      const headings = cells.map(cell => cell.trim());
       const known = cells.length > 1 ? candidateColumns(headings, chosen).length : 0;
       return { delimiter, row: index + 1, headings, known, width: headings.filter(Boolean).length };
     }),
   ).sort((a, b) => b.known - a.known || b.width - a.width);
-  if (!best) throw new SetupError('The first row opens a quote that is never closed.');
+  if (!best)
+    throw new SetupError(
+      'The first row has a quote that is never closed, or text after a closing quote.',
+    );
   return best;
 }
 
@@ -83,7 +83,7 @@ export async function* placesFromCsv(
   let row = 0;
   try {
     for await (const record of records) {
-      const cells = record.map(tidy);
+      const cells = record.map(cell => cell.trim());
       const blankOrHeader = cells.every((cell, index) => !cell || cell === headings[index]);
       if (++row <= headerRow || blankOrHeader) continue;
       yield { row, place: placeInRow(cells, headings, columns, chosen) };
