@@ -181,9 +181,9 @@ describe('what earlier versions saved', () => {
     const { app, phone } = await signedInApp(server);
     const draft = openComposer(app).type({});
     await settle(phone);
-    const failing = jest
-      .spyOn(phone.disk.parts.storage, 'getItem')
-      .mockRejectedValue(new Error('I/O'));
+    const failing = jest.spyOn(phone.disk.stored, 'get').mockImplementation(() => {
+      throw new Error('I/O');
+    });
 
     const blind = await app.restart();
     expect(blind.getState().session.userId).toBeNull();
