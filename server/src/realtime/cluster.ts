@@ -3,6 +3,7 @@ import { SECOND } from '@askyonder/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { PoolClient } from 'pg';
 import type { Logger } from 'pino';
+import { createPipeline } from '../db/pipeline';
 import { createPool, ping } from '../db/pool';
 import { SetupError } from '../setupError';
 import type { SocketServer } from './sockets';
@@ -18,9 +19,9 @@ interface Options {
 export function joinCluster(io: SocketServer, { databaseUrl, logger, onRecovered }: Options) {
   // The adapter takes one pool. Here it only listens on that pool's connection, whose state can
   // then be watched, and sends on another, which keeps events in order.
-  const sending = createPool(databaseUrl, logger, { max: 1 });
+  const sending = createPipeline(databaseUrl, logger);
   const listening = createPool(databaseUrl, logger, { max: 1 });
-  listening.query = sending.query.bind(sending);
+  listening.query = sending.query;
 
   const progress = new EventEmitter();
   let held: PoolClient | undefined;

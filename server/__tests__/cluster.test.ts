@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { placeRoom } from '@askyonder/core';
+import { Server } from 'socket.io';
+import { expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../src/logger';
+import { createAnnouncer } from '../src/realtime/announcer';
+import { joinCluster } from '../src/realtime/cluster';
+import { useTestServer } from './support/testServer';
+
+const app = useTestServer();
+
+test('a burst of events from a busy server all reach another, in order', async () => {
+  const watcher = await (await app.signIn()).connect();
+  const place_id = randomUUID();
+  await watcher.join(placeRoom(place_id));
+
+  const io = new Server();
+  const cluster = joinCluster(io, {
+    databaseUrl: app.settings.databaseUrl,
+    logger: createLogger('silent'),
+    onRecovered() {},
+  });
+  await cluster.ready();
+  // Every turn of the event loop is now as long as it is under a full load.
+  const busy = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20));
+  onTestFinished(async () => {
+    clearInterval(busy);
+    await cluster.leave();
+  });
+
+  const ids = Array.from({ length: 2000 }, () => randomUUID());
+  for (const post_id of ids) {
+    createAnnouncer(io).announce('answer:new', { post_id, place_id, lat: 0, lon: 0 });
+  }
+  await expect.poll(() => watcher.events.length).toBe(ids.length);
+  expect(watcher.events.map(event => event.post_id)).toEqual(ids);
+});
