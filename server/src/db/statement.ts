@@ -34,12 +34,15 @@ export function statement<Row extends pg.QueryResultRow>(sql: string, { prepare 
     });
   }
 
+  // The rows are moved out: with a query timeout, pg's result lives until a full garbage collection.
+  const all = async (db: Queryable, values?: Values) => (await execute(db, values)).rows.splice(0);
+
   return {
-    all: async (db: Queryable, values?: Values) => (await execute(db, values)).rows,
-    first: async (db: Queryable, values?: Values) => (await execute(db, values)).rows[0],
+    all,
+    first: async (db: Queryable, values?: Values) => (await all(db, values))[0],
     /** For SQL that always gives a row. */
     async one(db: Queryable, values?: Values) {
-      const [row] = (await execute(db, values)).rows;
+      const [row] = await all(db, values);
       if (!row) throw new Error('The statement gave no row');
       return row;
     },

@@ -1,4 +1,5 @@
 import { PHOTO_LIMITS } from '@askyonder/core';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { SIZE_LIMITS } from '../limits/table';
 import { Refusal } from '../refusal';
@@ -17,8 +18,7 @@ const shrink = (jpeg: Buffer, edge: number) =>
     .jpeg({ quality: 82 })
     .toBuffer({ resolveWithObject: true });
 
-/** Encodes an upload afresh, upright and without metadata, in both sizes. */
-export async function encodePhoto(upload: Buffer) {
+async function encode(upload: Buffer) {
   // Checked first, so that no other format's decoder ever sees an upload.
   if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) throw notJpeg();
   try {
@@ -33,3 +33,9 @@ export async function encodePhoto(upload: Buffer) {
     throw error instanceof Refusal ? error : notJpeg();
   }
 }
+
+// Each takes tens of megabytes, and one of the four threads that also read files.
+const oneAtATime = pLimit(1);
+
+/** Encodes an upload afresh, upright and without metadata, in both sizes. */
+export const encodePhoto = (upload: Buffer) => oneAtATime(encode, upload);
