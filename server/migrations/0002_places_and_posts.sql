@@ -9,7 +9,7 @@ CREATE FUNCTION on_globe(lat double precision, lon double precision) RETURNS cub
 CREATE TABLE places (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL CHECK (name <> ''),
-  -- Everything the place is found by, each part passed through foldForSearch.
+  -- Everything the place is found by, from core's foldNames.
   folded_name text NOT NULL,
   other_names text[] NOT NULL DEFAULT '{}',
   category text,
@@ -25,7 +25,7 @@ CREATE TABLE places (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX places_search ON places
-  USING gist (on_globe(lat, lon), folded_name gist_trgm_ops (siglen = 256))
+  USING gist (on_globe(lat, lon), folded_name gist_trgm_ops (siglen = 512))
   WHERE merged_into IS NULL;
 CREATE INDEX places_by_creator ON places (created_by) WHERE created_by IS NOT NULL;
 CREATE INDEX places_by_merge ON places (merged_into) WHERE merged_into IS NOT NULL;

@@ -54,7 +54,7 @@ const selectView = viewStatement<MapReply>(
   ), total AS MATERIALIZED (
     SELECT count(*) FROM matching
   ), cells AS MATERIALIZED (
-    SELECT count(*), avg(lat) AS lat, avg(lon) AS lon,
+    SELECT count(*), sum(lat) / count(*) AS lat, sum(lon) / count(*) AS lon,
       (array_agg(id))[1] AS id, min(kind) AS kind, bool_and(dimmed) AS dimmed
     FROM matching
     GROUP BY floor((lon + 180) / $cellWidth), floor((lat + 90) / $cellHeight),
@@ -66,7 +66,7 @@ const selectView = viewStatement<MapReply>(
         CASE WHEN kind = 'event' THEN (SELECT title FROM posts WHERE id = cells.id) END AS title
       FROM cells WHERE count = 1) pin)`,
     clusters: `ARRAY(SELECT row_to_json(cell) FROM (
-      SELECT round(lat::numeric, 7) AS lat, round(lon::numeric, 7) AS lon, count
+      SELECT round(lat * 1e7) / 1e7 AS lat, round(lon * 1e7) / 1e7 AS lon, count
       FROM cells WHERE count > 1) cell)`,
     truncated: '((TABLE total) > $maxPosts) IS TRUE',
   })}`,

@@ -1,6 +1,6 @@
 import {
   FACT_LIFETIME_MS,
-  foldForSearch,
+  foldNames,
   PAGE_SIZE,
   type NewPlace,
   type Page,
@@ -72,7 +72,7 @@ const selectPage = jsonStatement<PlacePage>(`
 export const placeQueries = (pool: Pool) => ({
   /** Gives nothing when the id is in use. */
   async create(caller: Caller, place: NewPlace): Found<Place> {
-    const foldedName = foldForSearch(place.name);
+    const foldedName = foldNames([place.name]);
     return (await insertPlace.first(pool, { ...caller, ...place, foldedName }))?.json;
   },
 

@@ -1,10 +1,10 @@
 import {
-  foldForSearch,
   listOf,
   newPlaceSchema,
   placePageSchema,
   placeSchema,
   placeSearchSchema,
+  searchWords,
 } from '@askyonder/core';
 import type { Queries } from '../db/queries';
 import { repeatOf } from '../http/repeats';
@@ -26,7 +26,7 @@ export const placeRoutes = [
     reply: listOf(placeSchema),
     limit: 'search',
     async handle({ query: { q = '', lat, lon } }, { places, settings }: PlaceRouteParts) {
-      const words = q.split(/\s+/).map(foldForSearch).filter(Boolean);
+      const words = searchWords(q);
       if (q !== '' && words.length === 0) return { items: [], next_cursor: null };
       const located = lat !== undefined && lon !== undefined;
       return places.search(words, located ? { lat, lon } : settings.config.home_city);
