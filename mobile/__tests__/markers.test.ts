@@ -34,16 +34,17 @@ test('a pixel and its point convert back and forth, across 180° too', () => {
   );
 });
 
-test('posts at one place share a pin, led by an event that has not ended', () => {
+test('posts at one place share a pin, led by the soonest event that has not ended', () => {
   const spot = { x: 0, y: 0 };
   const pins = [
     pinAt(spot),
     pinAt(spot, { kind: 'event', title: 'Over', dimmed: true }),
-    pinAt(spot, { kind: 'event', title: 'Tonight' }),
+    pinAt(spot, { kind: 'event', title: 'In March', startsAt: '2027-03-01T20:00:00Z' }),
+    pinAt(spot, { kind: 'event', title: 'Tonight', startsAt: '2027-01-07T20:00:00Z' }),
   ];
   const [marker, ...others] = groupIntoMarkers(pins);
   expect(marker).toMatchObject({ kind: 'event', title: 'Tonight', dimmed: false });
-  expect([marker.postIds.length, others.length]).toEqual([3, 0]);
+  expect([marker.postIds.length, others.length]).toEqual([4, 0]);
 });
 
 test('no two titles overlap', () => {

@@ -5,13 +5,18 @@ import { useNotificationPrefsQuery, useUpdateNotificationPrefsMutation } from '.
 import {
   useFollowedPlaces,
   usePlacePage,
-  usePlacePosts,
   usePlaceSearch,
   useSetFollowingMutation,
 } from '../src/lib/places';
 import { postsApi, useDeletePostMutation, useSetMeTooMutation } from '../src/lib/posts';
 import { useBlockedUsers, useSetBlockedMutation } from '../src/lib/users';
-import { useActivity, useEvents, useMapPosts, useMyPosts } from '../src/offline/lists';
+import {
+  useActivity,
+  useEvents,
+  useMapPosts,
+  useMyPosts,
+  usePlacePosts,
+} from '../src/offline/lists';
 import { usePostDraft } from '../src/offline/useDraft';
 import { useMapResults } from '../src/offline/useMapResults';
 import { usePostDetail } from '../src/offline/usePostDetail';
@@ -304,7 +309,7 @@ describe('an open Detail', () => {
     await eventually(() =>
       expect(detail.current).toMatchObject({ isGone: true, post: null, error: null }),
     );
-    expect(app.getState().cache.posts).toEqual({});
+    await eventually(() => expect(app.getState().cache.posts).toEqual({}));
   });
 });
 
@@ -367,7 +372,7 @@ describe('a change made here', () => {
     await shows({ activity: 1, place: 1, map: 1, blocks: 1 });
     await remove(id);
     await shows({ activity: 0, mine: 0, place: 0, map: 0 });
-    expect(app.getState().cache.posts).toEqual({});
+    await eventually(() => expect(app.getState().cache.posts).toEqual({}));
   });
 });
 

@@ -1,8 +1,8 @@
-import type { Dispatch } from '@reduxjs/toolkit';
+import { createAction, type Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { serverLost, type ConnectionState } from '../store/connection';
 import { signedOut, type SessionState } from '../store/session';
-import type { ThunkExtra } from '../store/types';
+import type { AppThunk, ThunkExtra } from '../store/types';
 import { apiError, type ApiError } from './apiError';
 import { NO_REPLY, sendRequest, type HttpRequest, type HttpResult } from './http';
 
@@ -56,6 +56,17 @@ export const postTag = (id: string) => ({ type: 'Post', id }) as const;
 export const placeTag = (id: string) => ({ type: 'Place', id }) as const;
 
 export const refetchEverything = () => api.util.invalidateTags([...TAGS]);
+
+export const contentGone = createAction<{ postId?: string; authorId?: string }>('contentGone');
+
+/** Says so twice, because a reply that was already on its way may bring the content back. */
+export const forgetContent =
+  (content: Parameters<typeof contentGone>[0]): AppThunk =>
+  async dispatch => {
+    dispatch(contentGone(content));
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    dispatch(contentGone(content));
+  };
 
 /** For the calls that PUT turns on and DELETE turns off. */
 export const toggleRequest = (path: string, on: boolean): HttpRequest => ({

@@ -82,8 +82,6 @@ export const { useSetFollowingMutation } = placesApi;
 
 export const useFollowedPlaces = () => usePagedList(placesApi.useFollowedPlacesInfiniteQuery());
 
-export const usePlacePosts = (id: string) => usePagedList(placesApi.usePlacePostsInfiniteQuery(id));
-
 export function usePlacePage(id: string) {
   const query = placesApi.usePlaceQuery(id);
   const place = query.currentData ?? null;

@@ -8,7 +8,8 @@ import {
   type PostChanges,
   type PostDetail,
 } from '@askyonder/core';
-import { api, CONTENT_TAGS, placeTag, postTag, toggleRequest } from './api';
+import noop from 'lodash/noop';
+import { api, CONTENT_TAGS, forgetContent, placeTag, postTag, toggleRequest } from './api';
 
 /** Everything that shows a post, or may begin or cease to once it changes. */
 export const showingPost = (id: string) => [postTag(id), 'Place', 'InView', 'Feed'] as const;
@@ -49,6 +50,8 @@ export const postsApi = api.injectEndpoints({
     deletePost: build.mutation<null, string>({
       query: id => ({ path: `/posts/${id}`, method: 'DELETE' }),
       invalidatesTags: CONTENT_TAGS,
+      onQueryStarted: (postId, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(() => dispatch(forgetContent({ postId })), noop),
     }),
     setMeToo: build.mutation<null, { postId: string; meToo: boolean }>({
       query: ({ postId, meToo }) => toggleRequest(`/posts/${postId}/me-too`, meToo),

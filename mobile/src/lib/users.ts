@@ -1,5 +1,6 @@
 import { authorSchema, listOf, type Author, type Page } from '@askyonder/core';
-import { api, CONTENT_TAGS, toggleRequest } from './api';
+import noop from 'lodash/noop';
+import { api, CONTENT_TAGS, forgetContent, toggleRequest } from './api';
 import { byCursor, usePagedList, type Cursor } from './pagedList';
 
 export const usersApi = api.injectEndpoints({
@@ -13,6 +14,9 @@ export const usersApi = api.injectEndpoints({
     setBlocked: build.mutation<null, { userId: string; blocked: boolean }>({
       query: ({ userId, blocked }) => toggleRequest(`/users/${userId}/block`, blocked),
       invalidatesTags: [...CONTENT_TAGS, 'Blocks'],
+      async onQueryStarted({ userId: authorId, blocked }, { dispatch, queryFulfilled }) {
+        if (blocked) await queryFulfilled.then(() => dispatch(forgetContent({ authorId })), noop);
+      },
     }),
   }),
 });

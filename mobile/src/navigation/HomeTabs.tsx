@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSavedFeeds } from '../offline/lists';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { CommunityMapScreen } from '../screens/CommunityMapScreen';
 import { EventsScreen } from '../screens/EventsScreen';
@@ -9,6 +10,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs() {
+  useSavedFeeds();
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Map" component={CommunityMapScreen} options={{ lazy: false }} />

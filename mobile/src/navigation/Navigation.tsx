@@ -3,15 +3,17 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
+  type NavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useDirection } from '../i18n/useLanguage';
 import { useDevice } from '../store/hooks';
 import { useMe } from '../store/session';
 import { COLORS, useScheme } from '../styles/theme';
-import { RootStack, type Stage } from './RootStack';
-import type { Routes } from './routes';
+import { MODAL_SCREENS, RootStack, type Stage } from './RootStack';
+import { toPost, type Routes } from './routes';
 
 function stageOf(me: Me | null): Stage {
   if (!me) return 'signedOut';
@@ -24,6 +26,12 @@ function useNavigationTheme() {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: COLORS[scheme].background } };
   }, [scheme]);
+}
+
+/** A composer keeps its draft when closed. Left open underneath, a second one could share it. */
+function closeModals(navigation: NavigationContainerRef<Routes>) {
+  const open = navigation.getRootState()?.routes.filter(({ name }) => MODAL_SCREENS.includes(name));
+  if (open?.length) navigation.dispatch(StackActions.pop(open.length));
 }
 
 export function Navigation() {
@@ -44,7 +52,10 @@ export function Navigation() {
     setLink(null);
     const [page, id] = link.slice(APP_LINK_PREFIX.length).split(/[/?#]/);
     const postId = idSchema.safeParse(id).data;
-    if (page === 'post' && postId) navigation.navigate('PostDetail', { postId });
+    if (page === 'post' && postId) {
+      closeModals(navigation);
+      navigation.navigate(toPost(postId));
+    }
     if (page === 'profile') navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
   }, [link, mounted, stage, navigation]);
 

@@ -25,6 +25,16 @@ import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** The signed-in screens that slide up over the rest. */
+export const MODAL_SCREENS = [
+  'PlaceSearch',
+  'Compose',
+  'PlacePicker',
+  'DropPin',
+  'DrawArea',
+  'PhotoViewer',
+];
+
 export type Stage = 'signedOut' | 'newAccount' | 'ready';
 
 export function RootStack({ stage }: { stage: Stage }) {
@@ -46,10 +56,18 @@ export function RootStack({ stage }: { stage: Stage }) {
       {stage === 'ready' && (
         <>
           <Stack.Screen name="Tabs" component={HomeTabs} />
-          <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+          <Stack.Screen
+            name="PostDetail"
+            component={PostDetailScreen}
+            getId={({ params }) => params.postId}
+          />
           <Stack.Screen name="EditPost" component={EditPostScreen} />
           <Stack.Screen name="EditAnswer" component={EditAnswerScreen} />
-          <Stack.Screen name="Place" component={PlaceScreen} />
+          <Stack.Screen
+            name="Place"
+            component={PlaceScreen}
+            getId={({ params }) => params.placeId}
+          />
           <Stack.Screen name="MapList" component={MapListScreen} />
           <Stack.Screen name="FollowedPlaces" component={FollowedPlacesScreen} />
           <Stack.Screen name="Preferences" component={PreferencesScreen} />

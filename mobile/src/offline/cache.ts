@@ -1,5 +1,6 @@
 import { PAGE_SIZE, type Post, type PostDetail } from '@askyonder/core';
 import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
+import { contentGone } from '../lib/api';
 import { toApiError } from '../lib/apiError';
 import { mapApi } from '../lib/map';
 import { meApi } from '../lib/me';
@@ -7,7 +8,7 @@ import { notificationsApi } from '../lib/notifications';
 import { itemsOf } from '../lib/pagedList';
 import { placesApi } from '../lib/places';
 import { postsApi } from '../lib/posts';
-import { usersApi } from '../lib/users';
+
 import { signedIn, signedOut } from '../store/session';
 import type { Cache, SavedPost } from './cacheTypes';
 
@@ -68,8 +69,7 @@ function dropAuthor(cache: Cache, userId: string) {
   }
 }
 
-const { post, postsByIds, createPost, updatePost, resolvePost, addSighting, deletePost } =
-  postsApi.endpoints;
+const { post, postsByIds, createPost, updatePost, resolvePost, addSighting } = postsApi.endpoints;
 const { feed, notificationPrefs, updateNotificationPrefs } = meApi.endpoints;
 
 const gaveDetail = isAnyOf(
@@ -94,6 +94,10 @@ export const cacheSlice = createSlice({
     builder
       .addCase(signedIn, (_cache, { payload }) => payload.cache ?? initialState)
       .addCase(signedOut, () => initialState)
+      .addCase(contentGone, (cache, { payload: { postId, authorId } }) => {
+        if (postId) delete cache.posts[postId];
+        if (authorId) dropAuthor(cache, authorId);
+      })
       .addMatcher(gaveDetail, (cache, { payload, meta }) => {
         saveDetail(cache, payload, meta.fulfilledTimeStamp);
       })
@@ -114,13 +118,7 @@ export const cacheSlice = createSlice({
       .addMatcher(post.matchRejected, (cache, { payload, meta }) => {
         if (toApiError(payload).code === 'not_found') delete cache.posts[meta.arg.originalArgs];
       })
-      .addMatcher(deletePost.matchFulfilled, (cache, { meta }) => {
-        delete cache.posts[meta.arg.originalArgs];
-      })
-      .addMatcher(usersApi.endpoints.setBlocked.matchFulfilled, (cache, { meta }) => {
-        const { userId, blocked } = meta.arg.originalArgs;
-        if (blocked) dropAuthor(cache, userId);
-      })
+
       .addMatcher(notificationsApi.endpoints.notifications.matchFulfilled, (cache, { payload }) => {
         const [newest] = payload.pages;
         cache.notifications = newest?.items ?? [];

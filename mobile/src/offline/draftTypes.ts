@@ -61,6 +61,10 @@ export const emptyPostDraft = (id: string, kind: PostKind): DraftPost => ({
   photos: [],
 });
 
+/** Whether a draft holds more than a tap or two, and so is worth bringing back. */
+export const tookEffort = ({ body, title, photos, placeIsNew, starts_at }: DraftPost) =>
+  body !== '' || title !== '' || photos.length > 0 || placeIsNew || starts_at !== null;
+
 export const emptyAnswerDraft = (id: string, postId: string): DraftAnswer => ({
   id,
   post_id: postId,

@@ -1,13 +1,14 @@
 import { hasEnded, type BoundingBox, type Post } from '@askyonder/core';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { mapApi } from '../lib/map';
 import { meApi, type Feed } from '../lib/me';
 import { usePagedList, type PagedList } from '../lib/pagedList';
+import { placesApi } from '../lib/places';
 import { useIsOffline } from '../store/connection';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
   newestFirst,
   postsInView,
@@ -48,12 +49,27 @@ export function useEvents(): PagedList<Post> {
   return { ...list, items };
 }
 
+export function usePlacePosts(id: string) {
+  const posts = useAppSelector(selectPublicPosts);
+  const saved = useMemo(() => newestFirst(posts.filter(post => post.place_id === id)), [posts, id]);
+  return usePagedList(placesApi.usePlacePostsInfiniteQuery(id), saved);
+}
+
 function useFeed(feed: Feed) {
   const saved = useAppSelector(
     ({ cache }) => cache.lists[feed].flatMap(id => cache.posts[id]?.post ?? []),
     shallowEqual,
   );
   return usePagedList(meApi.useFeedInfiniteQuery(feed), saved);
+}
+
+/** Fetches both feeds ahead of their tabs, so that they can be read offline even if never opened. */
+export function useSavedFeeds() {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    for (const feed of ['activity', 'posts'] as const)
+      void dispatch(meApi.endpoints.feed.initiate(feed, { subscribe: false }));
+  }, [dispatch]);
 }
 
 export const useActivity = () => useFeed('activity');

@@ -3,6 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { errorToShow } from '../lib/apiError';
 import { mapApi, type MapSearch } from '../lib/map';
 import { useIsOffline } from '../store/connection';
@@ -27,6 +28,8 @@ const NO_CLUSTERS: Cluster[] = [];
 export interface MapPin extends Pin {
   /** Still in the send queue. */
   waiting?: boolean;
+  /** Known once the event behind the pin is saved. */
+  startsAt?: string;
 }
 
 /** What to draw with no reply for this view: saved posts, and what the last view showed. */
@@ -85,7 +88,19 @@ export function useMapResults() {
     [reply, saved, last, search, now],
   );
   const own = useAppSelector(state => selectOwnPins(state, shown, search, now), isEqual);
-  const pins = useMemo(() => unionBy<MapPin>(own, shown.pins, 'id'), [own, shown.pins]);
+  const starts = useAppSelector(
+    ({ cache }) => shown.pins.map(({ id }) => cache.posts[id]?.post.starts_at ?? undefined),
+    shallowEqual,
+  );
+  const pins = useMemo(
+    () =>
+      unionBy<MapPin>(
+        own,
+        shown.pins.map((pin, index) => ({ ...pin, startsAt: starts[index] })),
+        'id',
+      ),
+    [own, shown.pins, starts],
+  );
 
   return { ...shown, pins, isLoading: isFetching && !reply, error: errorToShow(error, true) };
 }

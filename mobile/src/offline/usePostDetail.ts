@@ -26,12 +26,13 @@ export function usePostDetail(id: string) {
   // A 404 drops the saved copy. One that is back, such as a queued post just sent, is newer news.
   const isNotFound = toApiError(error).code === 'not_found';
   const isGone = isNotFound && !isSaved;
+  const hasAnswers = Boolean(currentData ?? saved?.thread);
   return {
     ...useRefresh(query),
     post: isGone ? null : (known ?? null),
-    hasAnswers: Boolean(currentData ?? saved?.thread),
+    hasAnswers,
     isGone,
     isLoading: isFetching && !known && !isGone,
-    error: isNotFound ? null : errorToShow(error, known !== undefined),
+    error: isNotFound ? null : errorToShow(error, hasAnswers),
   };
 }

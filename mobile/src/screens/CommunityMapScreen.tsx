@@ -8,7 +8,7 @@ import { Spinner } from '../components/common/Spinner';
 import { MapControls } from '../components/map/MapControls';
 import { CREDITS_HEIGHT } from '../components/map/MapCredits';
 import { MapHeader } from '../components/map/MapHeader';
-import { groupIntoMarkers } from '../components/map/markers';
+import { groupIntoMarkers, markerKeyAt } from '../components/map/markers';
 import { NewPostCard, type PostTarget } from '../components/map/NewPostCard';
 import { PostsMap } from '../components/map/PostsMap';
 import { PreviewCard } from '../components/map/PreviewCard';
@@ -39,6 +39,8 @@ function CommunityMap({ homeCity, searched }: { homeCity: Point; searched?: { pl
   const selected = markers.find(marker => marker.key === card?.markerKey) ?? null;
   const preview = usePostsByIds(selected?.postIds ?? NO_IDS);
   const target = card?.target;
+  const spot = target?.place ?? target?.point ?? null;
+  const markerAtTarget = spot && markers.find(marker => marker.key === markerKeyAt(spot));
   const outlined = useMemo(
     () => (target?.place ? [target.place] : preview.posts.slice(0, 1).map(post => post.place)),
     [target, preview.posts],
@@ -53,8 +55,9 @@ function CommunityMap({ homeCity, searched }: { homeCity: Point; searched?: { pl
   return (
     <View testID="map-screen" style={layout.fill}>
       <PostsMap
-        {...{ mapRef, initialCamera, moveTo, markers, clusters, outlined, selected }}
-        dropped={target?.place ?? target?.point ?? null}
+        {...{ mapRef, initialCamera, moveTo, markers, clusters, outlined }}
+        selected={selected ?? markerAtTarget ?? null}
+        dropped={markerAtTarget ? null : spot}
         onSelect={marker => setCard(marker && { markerKey: marker.key })}
         onLongPress={point => setCard({ target: { point } })}
       />

@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../components/common/ScreenFrame';
+import { DraftConflict } from '../components/composer/DraftConflict';
 import { DraftKeeper } from '../components/composer/DraftKeeper';
 import { PlaceField } from '../components/composer/PlaceField';
 import { PostForm } from '../components/composer/PostForm';
 import type { ScreenProps } from '../navigation/routes';
 import { askForNotificationsOnce } from '../notifications/permission';
-import type { DraftPost } from '../offline/draftTypes';
+import { emptyPostDraft, tookEffort, type DraftPost } from '../offline/draftTypes';
 import { usePostDraft } from '../offline/useDraft';
 import { useAppDispatch } from '../store/hooks';
 
@@ -14,11 +16,24 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const editor = usePostDraft(kind, queuedId);
-  const initial = {
-    ...editor.initial,
-    ...picked,
-    quick_question: quickQuestion ?? editor.initial.quick_question,
-  };
+  const saved =
+    queuedId || tookEffort(editor.initial)
+      ? editor.initial
+      : emptyPostDraft(editor.initial.id, kind);
+  const initial = { ...saved, ...picked, quick_question: quickQuestion ?? saved.quick_question };
+  const [conflict, setConflict] = useState(
+    Boolean(picked && saved.place && saved.place.id !== picked.place.id),
+  );
+
+  function startOver() {
+    editor.discard();
+    setConflict(false);
+  }
+
+  function continueSaved() {
+    navigation.replaceParams({ kind });
+    setConflict(false);
+  }
 
   async function post(draft: DraftPost) {
     const outcome = await editor.submit(draft);
@@ -34,10 +49,14 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
 
   return (
     <ScreenFrame name="compose" kind="modal" title={t(`composer.new.${kind}`)}>
-      <PostForm key={initial.id} initial={initial} posted={false} onSubmit={post}>
-        <DraftKeeper editor={editor} queued={queuedId !== undefined} />
-        <PlaceField picked={picked} />
-      </PostForm>
+      {conflict ? (
+        <DraftConflict draft={saved} onContinue={continueSaved} onDiscard={startOver} />
+      ) : (
+        <PostForm key={initial.id} initial={initial} posted={false} onSubmit={post}>
+          <DraftKeeper editor={editor} queued={queuedId !== undefined} />
+          <PlaceField picked={picked} />
+        </PostForm>
+      )}
     </ScreenFrame>
   );
 }

@@ -4,7 +4,7 @@ import { PagedListView } from '../components/common/PagedListView';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { PlaceRow } from '../components/places/PlaceRow';
 import { useFollowedPlaces } from '../lib/places';
-import type { ScreenProps } from '../navigation/routes';
+import { toPlace, type ScreenProps } from '../navigation/routes';
 
 export function FollowedPlacesScreen({ navigation }: ScreenProps<'FollowedPlaces'>) {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function FollowedPlacesScreen({ navigation }: ScreenProps<'FollowedPlaces
         testID="follows-list"
         list={useFollowedPlaces()}
         renderItem={place => (
-          <PlaceRow place={place} onPress={() => navigation.push('Place', { placeId: place.id })} />
+          <PlaceRow place={place} onPress={() => navigation.navigate(toPlace(place.id))} />
         )}
         empty={{
           icon: Bell,

@@ -11,8 +11,9 @@ import { Spinner } from '../components/common/Spinner';
 import { PlaceOverview } from '../components/places/PlaceOverview';
 import { PostRow } from '../components/posts/PostRow';
 import { ReportForm } from '../components/trust/ReportForm';
-import { usePlacePage, usePlacePosts } from '../lib/places';
+import { usePlacePage } from '../lib/places';
 import type { ScreenProps } from '../navigation/routes';
+import { usePlacePosts } from '../offline/lists';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const { placeId } = route.params;
@@ -20,7 +21,9 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const page = usePlacePage(placeId);
   const posts = usePlacePosts(placeId);
   const [reporting, setReporting] = useState(false);
-  const { place } = page;
+  // Offline, any saved post there still names the place.
+  const place = page.place ?? posts.items[0]?.place;
+  const openQuestions = page.place?.open_questions ?? [];
 
   if (!place) {
     return (
@@ -35,7 +38,7 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>) {
     posts.refresh();
   }
 
-  const items = posts.items.filter(post => !place.open_questions.some(({ id }) => id === post.id));
+  const items = posts.items.filter(post => !openQuestions.some(({ id }) => id === post.id));
   return (
     <ScreenFrame
       name="place"
@@ -64,7 +67,7 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>) {
         }
         renderItem={post => <PostRow post={post} look="atPlace" />}
         empty={
-          place.open_questions.length > 0
+          openQuestions.length > 0
             ? null
             : { icon: MessageCircle, title: t('places.noPosts'), message: t('places.noPostsHint') }
         }

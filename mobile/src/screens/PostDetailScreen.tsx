@@ -12,6 +12,7 @@ import { ScreenFrame } from '../components/common/ScreenFrame';
 import { ScrollPage } from '../components/common/ScrollPage';
 import { Spinner } from '../components/common/Spinner';
 import { StatusMessage } from '../components/common/StatusMessage';
+import { PlaceMap } from '../components/map/PlaceMap';
 import { PostActions } from '../components/posts/PostActions';
 import { PostHeader } from '../components/posts/PostHeader';
 import { useShareUrl } from '../components/posts/useShareUrl';
@@ -95,7 +96,7 @@ function SentPost({ postId }: { postId: string }) {
   );
 }
 
-export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
+export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'>) {
   const { postId } = route.params;
   const { t } = useTranslation();
   const queued = useQueuedItem(postId);
@@ -103,7 +104,8 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   return (
     <ScreenFrame name="detail" title={t(`kind.${queued.draft.kind}`)}>
       <ScrollPage>
-        <QueuedRow item={queued} />
+        <QueuedRow item={queued} onDiscarded={navigation.goBack} />
+        {queued.draft.place && <PlaceMap place={queued.draft.place} />}
       </ScrollPage>
     </ScreenFrame>
   );

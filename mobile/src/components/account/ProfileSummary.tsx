@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Bell, ChevronRight, Heart, Pencil, Sparkles, Trophy } from '../common/icons';
+import { ChevronRight, Heart, MapPin, Pencil, Sparkles, Trophy } from '../common/icons';
 import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
 import { PillButton } from '../common/PillButton';
@@ -87,7 +87,7 @@ export function ProfileSummary({ me }: { me: Me }) {
           testID="profile-tips-row"
         />
         <ListRow
-          icon={Bell}
+          icon={MapPin}
           label={t('alerts.followed')}
           endIcon={ChevronRight}
           onPress={() => navigation.navigate('FollowedPlaces')}

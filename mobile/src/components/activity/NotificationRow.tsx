@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { useAppNavigation } from '../../navigation/routes';
+import { toPost, useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACE, themedStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -47,7 +47,7 @@ export const NotificationRow = memo(function NotificationRow({
       testID="notification-row"
       onPress={() =>
         postId
-          ? navigation.push('PostDetail', { postId })
+          ? navigation.navigate(toPost(postId))
           : navigation.navigate('Tabs', { screen: 'Profile' })
       }
       style={[styles.row, isNew && styles.isNew]}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { layout } from '../../styles/layout';
 import { SLIDE_MS, SPACE, themedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -22,11 +23,14 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       isVisible
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       animationInTiming={useReducedMotion() ? 1 : SLIDE_MS}
       backdropOpacity={0.55}
@@ -64,6 +68,7 @@ export function Sheet({ title, onClose, children }: Props) {
 
 const useStyles = themedStyles(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

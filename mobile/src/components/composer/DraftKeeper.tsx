@@ -1,14 +1,11 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DraftPost } from '../../offline/draftTypes';
+import { tookEffort, type DraftPost } from '../../offline/draftTypes';
 import type { DraftEditor } from '../../offline/useDraft';
 import { Pencil } from '../common/icons';
 import { Notice } from '../common/Notice';
 import { DiscardSheet } from './DiscardSheet';
-
-const hasContent = ({ body, title, photos }: DraftPost) =>
-  body !== '' || title !== '' || photos.length > 0;
 
 /** Saves the form as it changes, and says so when it opened on an earlier draft. */
 export function DraftKeeper({
@@ -19,7 +16,7 @@ export function DraftKeeper({
   queued: boolean;
 }) {
   const { t } = useTranslation();
-  const { values, initialValues } = useFormikContext<DraftPost>();
+  const { values } = useFormikContext<DraftPost>();
   const [discarding, setDiscarding] = useState(false);
   const [untouched] = useState(values);
 
@@ -28,7 +25,7 @@ export function DraftKeeper({
     if (values !== untouched) save(values);
   }, [values, untouched]);
 
-  if (queued || !hasContent(initialValues)) return null;
+  if (queued || !tookEffort(editor.initial)) return null;
   return (
     <>
       <Notice

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { filtersChanged, useMapFilters } from '../../store/mapState';
 import { Chip } from '../common/Chip';
+import { Clock } from '../common/icons';
 
 const KIND_CHOICES = [null, ...POST_KINDS];
 
@@ -29,6 +30,7 @@ export function FilterChips({ floating }: { floating?: boolean }) {
         {TIME_WINDOWS.map(window => (
           <Chip
             key={window}
+            icon={filters.window === window ? Clock : undefined}
             floating={floating}
             label={t(`filters.${window}`)}
             selected={filters.window === window}

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -26,11 +26,15 @@ interface Props {
 export function FloatingCard({ heading, onClose, children, testID }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A second tap on whatever opened the card must not land on the card as it passes.
+  const [sliding, setSliding] = useState(true);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
   useEffect(() => {
     offset.value = withTiming(0, { duration: SLIDE_MS });
+    const timer = setTimeout(setSliding, SLIDE_MS, false);
+    return () => clearTimeout(timer);
   }, [offset]);
 
   useFocusEffect(
@@ -69,6 +73,7 @@ export function FloatingCard({ heading, onClose, children, testID }: Props) {
         </View>
       </GestureDetector>
       {children}
+      {sliding && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Cluster, Point, PostKind } from '@askyonder/core';
+import sortBy from 'lodash/sortBy';
 import type { MapCamera } from '../../device/viewTypes';
 import type { MapPin } from '../../offline/useMapResults';
 import { toPixel } from './projection';
@@ -17,21 +18,19 @@ export const LABEL_SIZE = { width: 132, height: 40 };
 const MAX_LABELS = 12;
 const TAP_RADIUS = 28;
 
-// An event leads, so that its title shows among other posts.
+// The soonest event leads, so that its title shows among other posts.
 const KIND_ORDER: PostKind[] = ['event', 'question', 'psa'];
 
-const byProminence = (a: MapPin, b: MapPin) =>
-  Number(a.dimmed) - Number(b.dimmed) ||
-  KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) ||
-  (a.id < b.id ? -1 : 1);
+const byProminence = (pins: MapPin[]) =>
+  sortBy(pins, 'dimmed', pin => KIND_ORDER.indexOf(pin.kind), 'startsAt', 'id');
+
+export const markerKeyAt = ({ lat, lon }: Point) => `${lat.toFixed(5)},${lon.toFixed(5)}`;
 
 /** Most prominent first. */
 export function groupIntoMarkers(pins: MapPin[]) {
   const markers = new Map<string, Marker>();
-  for (const { id, lat, lon, kind, title, dimmed, waiting = false } of [...pins].sort(
-    byProminence,
-  )) {
-    const key = `${lat.toFixed(5)},${lon.toFixed(5)}`;
+  for (const { id, lat, lon, kind, title, dimmed, waiting = false } of byProminence(pins)) {
+    const key = markerKeyAt({ lat, lon });
     const marker = markers.get(key) ?? {
       key,
       lat,

@@ -4,6 +4,7 @@ import { AppState, Modal, StyleSheet, View } from 'react-native';
 import type { Permission } from '../../device/types';
 import type { CameraHandle, RawImage } from '../../device/viewTypes';
 import { useAction } from '../../hooks/useAction';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useDevice } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
@@ -58,6 +59,7 @@ export function CameraModal({ onCapture, onClose }: Props) {
   const { camera, system } = useDevice();
   const [permission, setPermission] = useState<Permission | null>(null);
   const [onScreen, setOnScreen] = useState(true);
+  useCloseOnBlur(onClose);
 
   useEffect(() => {
     void camera.requestPermission().then(setPermission);

@@ -1,6 +1,6 @@
 import type { Place } from '@askyonder/core';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
+import { toPlace, useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -12,7 +12,7 @@ export function PlaceLink({ place }: { place: Place }) {
   const navigation = useAppNavigation();
   return (
     <Tappable
-      onPress={() => navigation.push('Place', { placeId: place.id })}
+      onPress={() => navigation.navigate(toPlace(place.id))}
       style={styles.link}
       testID="place-open-button"
     >

@@ -1,5 +1,6 @@
 import {
   QUICK_QUESTIONS,
+  type Place,
   type PlacePage,
   type PostKind,
   type QuickQuestion,
@@ -8,7 +9,7 @@ import {
 } from '@askyonder/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
+import { toPost, useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
@@ -21,7 +22,8 @@ import { FollowRow } from './FollowRow';
 import { PlaceMeta } from './PlaceMeta';
 
 /** The top of a place's page: what is known there now, and ways to find out more. */
-export function PlaceOverview({ place }: { place: PlacePage }) {
+export function PlaceOverview({ place }: { place: Place & Partial<PlacePage> }) {
+  const { facts = [], open_questions = [], follower_count, following = false } = place;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -38,30 +40,32 @@ export function PlaceOverview({ place }: { place: PlacePage }) {
         <AppText role="heading" variant="headline" testID="place-name-text">
           {place.name}
         </AppText>
-        <FollowRow placeId={place.id} following={place.following}>
+        <FollowRow placeId={place.id} following={following}>
           <PlaceMeta place={place} />
-          <AppText variant="meta" testID="place-followers-text">
-            {t('places.followers', { count: place.follower_count })}
-          </AppText>
+          {follower_count !== undefined && (
+            <AppText variant="meta" testID="place-followers-text">
+              {t('places.followers', { count: follower_count })}
+            </AppText>
+          )}
         </FollowRow>
       </View>
-      {place.facts.length > 0 && (
+      {facts.length > 0 && (
         <Panel title={t('places.known')}>
-          {place.facts.map(fact => (
+          {facts.map(fact => (
             <FactRow
               key={fact.quick_question}
               fact={fact}
-              onPress={() => navigation.push('PostDetail', { postId: fact.post_id })}
+              onPress={() => navigation.navigate(toPost(fact.post_id))}
             />
           ))}
         </Panel>
       )}
-      {place.open_questions.length > 0 && (
+      {open_questions.length > 0 && (
         <View style={layout.stack}>
           <AppText role="heading" variant="section">
             {t('places.openQuestions')}
           </AppText>
-          {place.open_questions.map(post => (
+          {open_questions.map(post => (
             <PostRow key={post.id} post={post} look="atPlace" />
           ))}
         </View>

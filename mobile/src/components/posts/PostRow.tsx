@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { usePosition } from '../../location/hooks';
-import { useAppNavigation } from '../../navigation/routes';
+import { toPost, useAppNavigation } from '../../navigation/routes';
 import { useQueuedItem } from '../../offline/queue';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACE, themedStyles } from '../../styles/theme';
@@ -38,7 +38,7 @@ export const PostRow = memo(function PostRow({ post, look = 'card', underDay }: 
   return (
     <Tappable
       testID="post-row"
-      onPress={() => navigation.push('PostDetail', { postId: post.id })}
+      onPress={() => navigation.navigate(toPost(post.id))}
       style={[styles.row, look === 'preview' ? styles.preview : styles.card]}
     >
       <KindTile kind={post.kind} category={post.psa_category} dimmed={dimmed} />

@@ -10,4 +10,5 @@ export const kindName = (post: Pick<Post, 'kind' | 'psa_category'>, t: TFunction
     : t(`kind.${post.kind}`);
 
 /** The user's words that the headline does not already show. */
-export const detailsOf = (post: Post) => (post.title || post.quick_question ? post.body : '');
+export const detailsOf = (post: Pick<Post, 'title' | 'quick_question' | 'body'>) =>
+  post.title || post.quick_question ? post.body : '';

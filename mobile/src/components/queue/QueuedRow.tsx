@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../i18n/useFormat';
 import { wordError } from '../../i18n/wordError';
 import { useAppNavigation } from '../../navigation/routes';
 import { confirmQueued, discardQueued } from '../../offline/queue';
 import type { QueuedItem } from '../../offline/queueTypes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -17,17 +18,32 @@ import { TextButton } from '../common/TextButton';
 import { Tile } from '../common/Tile';
 import { DiscardSheet } from '../composer/DiscardSheet';
 import { DraftPhotos } from '../photos/DraftPhotos';
-import { kindName } from '../posts/postWording';
+import { detailsOf, kindName } from '../posts/postWording';
 import { isOnItsWay, QueueBadge } from './QueueBadge';
 
 /** A post or answer that has not reached the server, with why and what can be done. */
-export function QueuedRow({ item }: { item: QueuedItem }) {
+export function QueuedRow({ item, onDiscarded }: { item: QueuedItem; onDiscarded?: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [discarding, setDiscarding] = useState(false);
+  const format = useFormat();
+  const when = item.type === 'post' ? format.eventSpan(item.draft) : null;
+  const details = item.type === 'post' ? detailsOf(item.draft) : '';
   const queuedId = item.draft.id;
   const send = useAction(async () => dispatch(confirmQueued(queuedId)));
+
+  const answered = useAppSelector(({ cache }) =>
+    item.type === 'answer' ? cache.posts[item.draft.post_id]?.post : undefined,
+  );
+  const beyondSending =
+    item.type === 'answer' &&
+    (item.error?.code === 'not_found' || item.error?.code === 'post_ended');
+
+  async function discard() {
+    await dispatch(discardQueued(queuedId));
+    onDiscarded?.();
+  }
 
   function edit() {
     if (item.type === 'post') navigation.navigate('Compose', { kind: item.draft.kind, queuedId });
@@ -43,17 +59,17 @@ export function QueuedRow({ item }: { item: QueuedItem }) {
         <QueueBadge state={item.state} />
       </View>
       <View>
-        <AppText variant="strong" numberOfLines={4}>
+        <AppText variant="strong" selectable>
           {item.type === 'post'
             ? postHeadline({ ...item.draft, title: item.draft.title || null }, t)
             : answerHeadline(item.draft, t)}
         </AppText>
-        {item.type === 'post' && (
-          <AppText variant="secondary" numberOfLines={1}>
-            {item.draft.place?.name}
-          </AppText>
-        )}
+        <AppText variant="secondary" numberOfLines={1}>
+          {item.type === 'post' ? item.draft.place?.name : answered && postHeadline(answered, t)}
+        </AppText>
       </View>
+      {when && <AppText variant="label">{when}</AppText>}
+      {details !== '' && <AppText variant="secondary">{details}</AppText>}
       {item.draft.photos.length > 0 && <DraftPhotos photos={item.draft.photos} />}
       {item.state === 'waiting' && <AppText variant="meta">{t('queue.waitingHint')}</AppText>}
       {item.state === 'needs_confirmation' && (
@@ -65,7 +81,7 @@ export function QueuedRow({ item }: { item: QueuedItem }) {
         }
       />
       <View style={[layout.wrap, styles.actions]}>
-        {!isOnItsWay(item.state) && (
+        {!isOnItsWay(item.state) && !beyondSending && (
           <TextButton
             icon={SendHorizontal}
             label={t('queue.send')}
@@ -73,12 +89,14 @@ export function QueuedRow({ item }: { item: QueuedItem }) {
             testID="queue-send-button"
           />
         )}
-        <TextButton
-          icon={Pencil}
-          label={t('common.edit')}
-          onPress={edit}
-          testID="queue-edit-button"
-        />
+        {!beyondSending && (
+          <TextButton
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={edit}
+            testID="queue-edit-button"
+          />
+        )}
         <TextButton
           icon={Trash}
           color="danger"
@@ -87,12 +105,7 @@ export function QueuedRow({ item }: { item: QueuedItem }) {
           testID="queue-discard-button"
         />
       </View>
-      {discarding && (
-        <DiscardSheet
-          onDiscard={() => dispatch(discardQueued(queuedId))}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
+      {discarding && <DiscardSheet onDiscard={discard} onClose={() => setDiscarding(false)} />}
     </Tile>
   );
 }
