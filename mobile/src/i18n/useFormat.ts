@@ -42,7 +42,10 @@ export function useFormat() {
       if (!starts_at) return null;
       const start = day(starts_at) === underDay ? time(starts_at) : dayAndTime(starts_at);
       if (!ends_at) return start;
-      const end = local(ends_at).isSame(starts_at, 'day') ? time(ends_at) : dayAndTime(ends_at);
+      // An evening that runs past midnight needs no second date.
+      const oneOuting =
+        local(ends_at).isSame(starts_at, 'day') || local(ends_at).diff(starts_at, 'hours') < 12;
+      const end = oneOuting ? time(ends_at) : dayAndTime(ends_at);
       return t('time.span', { start, end });
     },
     distance(from: Point | null, to: Point) {

@@ -54,7 +54,7 @@ export function Navigation() {
     const postId = idSchema.safeParse(id).data;
     if (page === 'post' && postId) {
       closeModals(navigation);
-      navigation.navigate(toPost(postId));
+      navigation.navigate(...toPost(postId));
     }
     if (page === 'profile') navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
   }, [link, mounted, stage, navigation]);

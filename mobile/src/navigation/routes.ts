@@ -60,9 +60,7 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 // Each post and place has one screen at most: opening it again goes back to it.
-export const toPost = (postId: string) =>
-  ({ name: 'PostDetail', params: { postId }, pop: true }) as const;
-export const toPlace = (placeId: string) =>
-  ({ name: 'Place', params: { placeId }, pop: true }) as const;
+export const toPost = (postId: string) => ['PostDetail', { postId }, { pop: true }] as const;
+export const toPlace = (placeId: string) => ['Place', { placeId }, { pop: true }] as const;
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -14,7 +14,7 @@ export function FollowedPlacesScreen({ navigation }: ScreenProps<'FollowedPlaces
         testID="follows-list"
         list={useFollowedPlaces()}
         renderItem={place => (
-          <PlaceRow place={place} onPress={() => navigation.navigate(toPlace(place.id))} />
+          <PlaceRow place={place} onPress={() => navigation.navigate(...toPlace(place.id))} />
         )}
         empty={{
           icon: Bell,

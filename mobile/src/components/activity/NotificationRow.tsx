@@ -47,7 +47,7 @@ export const NotificationRow = memo(function NotificationRow({
       testID="notification-row"
       onPress={() =>
         postId
-          ? navigation.navigate(toPost(postId))
+          ? navigation.navigate(...toPost(postId))
           : navigation.navigate('Tabs', { screen: 'Profile' })
       }
       style={[styles.row, isNew && styles.isNew]}

@@ -45,6 +45,9 @@ export const AnswerRow = memo(function AnswerRow({
         <View style={layout.fill}>
           <Byline item={answer} />
         </View>
+        {answer.is_live && (
+          <Badge tone="bright" icon={Radio} label={t('answers.live')} testID="answer-live-badge" />
+        )}
         <ItemMenu
           type="answer"
           item={answer}
@@ -58,16 +61,8 @@ export const AnswerRow = memo(function AnswerRow({
       )}
       {answer.body !== '' && <AppText selectable>{answer.body}</AppText>}
       <PhotoGrid photos={answer.photos} />
-      {(answer.is_live || tipped || tippable) && (
+      {(tipped || tippable) && (
         <View style={layout.wrap}>
-          {answer.is_live && (
-            <Badge
-              tone="bright"
-              icon={Radio}
-              label={t('answers.live')}
-              testID="answer-live-badge"
-            />
-          )}
           {tipped && !tippable && (
             <Badge
               tone="soft"

@@ -12,7 +12,7 @@ export function PlaceLink({ place }: { place: Place }) {
   const navigation = useAppNavigation();
   return (
     <Tappable
-      onPress={() => navigation.navigate(toPlace(place.id))}
+      onPress={() => navigation.navigate(...toPlace(place.id))}
       style={styles.link}
       testID="place-open-button"
     >

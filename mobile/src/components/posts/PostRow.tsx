@@ -38,7 +38,7 @@ export const PostRow = memo(function PostRow({ post, look = 'card', underDay }: 
   return (
     <Tappable
       testID="post-row"
-      onPress={() => navigation.navigate(toPost(post.id))}
+      onPress={() => navigation.navigate(...toPost(post.id))}
       style={[styles.row, look === 'preview' ? styles.preview : styles.card]}
     >
       <KindTile kind={post.kind} category={post.psa_category} dimmed={dimmed} />
