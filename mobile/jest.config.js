@@ -9,8 +9,6 @@ const UNTRANSPILED = [
   '@reduxjs',
   'react-redux',
   'immer',
-  'polylabel',
-  'tinyqueue',
 ];
 
 module.exports = {

@@ -32,7 +32,6 @@ export function createPhoneDisk() {
         stored.set(key, value);
       },
       removeItem: async key => void stored.delete(key),
-      getAllKeys: async () => [...stored.keys()],
     },
     secrets: {
       read: async () => secret,

@@ -1,5 +1,5 @@
 import type { KeyValueStore, PhotoFiles, SecretStore } from '@askyonder/mobile/src/device/types';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 import { storageName } from '../simulator/conditions';
 import { phoneId } from '../simulator/thisPhone';
 
@@ -11,7 +11,6 @@ export const storage: KeyValueStore = {
   getItem: async key => (await get<string>(key, values)) ?? null,
   setItem: (key, value) => set(key, value, values),
   removeItem: key => del(key, values),
-  getAllKeys: () => keys<string>(values),
 };
 
 export const secrets: SecretStore = {

@@ -2,7 +2,7 @@ import logo from '@askyonder/mobile/src/assets/logo.png?url';
 import { useRef, useState } from 'react';
 import type { ConditionStore } from '../simulator/conditionStore';
 import { useObserved } from '../simulator/observable';
-import { Card } from './Card';
+import { PanelSection } from './PanelSection';
 import { PermissionFields } from './PermissionFields';
 import { PositionCard } from './PositionCard';
 import { LoginsCard, TextsCard } from './SignInCards';
@@ -42,7 +42,7 @@ export function PhoneAndPanel({ phoneId, conditions }: PhoneAndPanelProps) {
             conditions={conditions}
             mapCenter={() => phone()?.simulator?.mapCamera()?.center}
           />
-          <Card title="System">
+          <PanelSection title="System">
             <label className="row">
               Airplane mode
               <input
@@ -54,7 +54,7 @@ export function PhoneAndPanel({ phoneId, conditions }: PhoneAndPanelProps) {
             </label>
             <PermissionFields conditions={conditions} />
             <button onClick={() => phone()?.location.reload()}>Restart the app</button>
-          </Card>
+          </PanelSection>
         </div>
       </aside>
       <button

@@ -4,7 +4,7 @@ import { pointAway } from '../../map/pointAway';
 import type { Landmark } from '../simulator/conditions';
 import type { ConditionStore } from '../simulator/conditionStore';
 import { useObserved } from '../simulator/observable';
-import { Card } from './Card';
+import { PanelSection } from './PanelSection';
 import { ConditionSelect } from './ConditionSelect';
 import { useDevList } from './useDevList';
 
@@ -38,7 +38,7 @@ export function PositionCard({ conditions, mapCenter }: PositionCardProps) {
   }
 
   return (
-    <Card title="Position">
+    <PanelSection title="Position">
       <div className="row search">
         <input
           type="search"
@@ -104,6 +104,6 @@ export function PositionCard({ conditions, mapCenter }: PositionCardProps) {
           ['none', 'None'],
         ]}
       />
-    </Card>
+    </PanelSection>
   );
 }

@@ -1,7 +1,7 @@
 import { SECOND } from '@askyonder/core';
 import { COUNTRY_CODE, digitsOf, TEST_LOGINS } from '../../demo/testLogins';
 import type { TextMessage } from '../../server/smsInbox';
-import { Card } from './Card';
+import { PanelSection } from './PanelSection';
 import { CopyButton } from './CopyButton';
 import { useDevList } from './useDevList';
 
@@ -9,7 +9,7 @@ const TEXTS_SHOWN = 3;
 const logins = Object.values(TEST_LOGINS);
 
 export const LoginsCard = () => (
-  <Card title="Test logins">
+  <PanelSection title="Test logins">
     <ul>
       {logins.map(({ name, number }) => (
         <li key={number} className="row">
@@ -22,7 +22,7 @@ export const LoginsCard = () => (
       ))}
     </ul>
     <small>Any other valid number starts a new account. Its code arrives here too.</small>
-  </Card>
+  </PanelSection>
 );
 
 function Text({ digits, text, code, receivedAt }: TextMessage) {
@@ -43,7 +43,7 @@ function Text({ digits, text, code, receivedAt }: TextMessage) {
 export function TextsCard() {
   const texts = useDevList<TextMessage>('texts', SECOND);
   return (
-    <Card title="Text messages">
+    <PanelSection title="Text messages">
       {texts === null && <small>The server is not answering. Is npm run dev still running?</small>}
       {texts?.length === 0 && (
         <small>None yet. Ask for a code in the app, and it shows here.</small>
@@ -56,6 +56,6 @@ export function TextsCard() {
             <Text key={text.id} {...text} />
           ))}
       </ul>
-    </Card>
+    </PanelSection>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-export const Card = ({ title, children }: { title: string; children: ReactNode }) => (
+export const PanelSection = ({ title, children }: { title: string; children: ReactNode }) => (
   <section className="card" aria-label={title}>
     <h2>{title}</h2>
     {children}
