@@ -1,5 +1,6 @@
 import { DAY, HOUR, MAX_UNCLUSTERED_PINS } from '@askyonder/core';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { mapQueries } from '../src/db/map';
 import { MAX_POSTS_ZOOMED_OUT } from '../src/posts/clusterGrid';
 import { ok } from './support/client';
 import { iso } from './support/person';
@@ -36,6 +37,28 @@ test('a view across 180° holds the pins on both sides', async () => {
   );
   expect(await pinIds({ bbox: '170,-10,-170,10' })).toEqual(idsOf(east, west));
   expect(await pinIds({ bbox: '170,-10,190,10' })).toEqual(idsOf(east, west));
+});
+
+test('views asked for at the same moment each get their own reply', async () => {
+  const [ben, blocker] = await app.people(2);
+  const [question, psa] = [await ana.ask(place), await ana.postPsa(place)];
+  await ok(blocker.put(`/users/${ana.id}/block`));
+  const cases = [
+    [ben, {}, idsOf(question, psa)],
+    [blocker, {}, []],
+    [ben, { kind: 'psa' }, [psa.id]],
+    [ben, { bbox: [5e-324, 5e-324, 1, 1] }, []],
+    [ana, { kind: 'question' }, [question.id]],
+  ].flatMap(one => [one, one, one]);
+
+  const map = mapQueries(app.server().pool);
+  const now = new Date(app.clock.now());
+  const replies = await Promise.all(
+    cases.map(([{ id }, changes]) =>
+      map.view({ userId: id, now }, { bbox: [9, 9, 11, 11], zoom: 12, window: '5d', ...changes }),
+    ),
+  );
+  expect(replies.map(reply => idsOf(...JSON.parse(reply).pins))).toEqual(cases.map(one => one[2]));
 });
 
 describe('time filters', () => {

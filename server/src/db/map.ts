@@ -12,6 +12,7 @@ import {
 import type { Pool } from 'pg';
 import type { Caller, Found } from '../http/route';
 import { clusterGrid } from '../posts/clusterGrid';
+import { batchedJsonStatement } from './batched';
 import { jsonObject } from './json';
 import { newestFirst, POST_OF_PAGE, soonestFirst } from './paging';
 import { jsonStatement, statement, type Queryable } from './statement';
@@ -21,14 +22,17 @@ import { isOpenQuestion, visibleTo } from './visibility';
  * A read of the posts in a view, from the index alone at any size, so one prepared plan serves.
  * Only a view across 180° pays for a second box, which makes PostgreSQL visit the table too.
  */
-function viewStatement<Value>(sql: (postsInView: string) => string) {
+function viewStatement<Value>(
+  sql: (postsInView: string) => string,
+  declare = (select: string) => jsonStatement<Value>(select),
+) {
   const within = (boxes: string) =>
-    jsonStatement<Value>(sql(`posts post WHERE ${boxes} AND post.on_map AND ${visibleTo('post')}`));
+    declare(sql(`posts post WHERE ${boxes} AND post.on_map AND ${visibleTo('post')}`));
   const whole = within('post.spot <@ $box::box');
   const split = within('(post.spot <@ $box::box OR post.spot <@ $otherBox::box)');
   return (pool: Pool, bbox: BoundingBox, values: object) => {
     const [box, otherBox] = splitBox(bbox).map(corners => corners.join());
-    return (otherBox ? split : whole)(pool, { ...values, box, otherBox });
+    return (otherBox ? split : whole)(pool, { box, otherBox, ...values });
   };
 }
 
@@ -40,35 +44,55 @@ const MATCHES_FILTER = `($kind::post_kind IS NULL OR post.kind = $kind) AND (
 
 function filterValues(caller: Caller, { window, kind }: MapFilter) {
   const { from, until, withOpenQuestions } = windowBounds(window, caller.now.getTime());
-  return { ...caller, kind, from: new Date(from), until: new Date(until), withOpenQuestions };
+  return { kind, from: new Date(from), until: new Date(until), withOpenQuestions, ...caller };
 }
 
-// With few posts in view, each is a group of its own. A group of one is a pin.
-const selectView = viewStatement<MapReply>(
+const matching = (postsInView: string) => `
+  SELECT post.id, post.kind, post.spot[0] AS lon, post.spot[1] AS lat,
+    post.reported_gone OR post.expires_at <= $now AS dimmed
+  FROM ${postsInView} AND ${MATCHES_FILTER}`;
+
+const pinsOf = (rows: string) => `ARRAY(SELECT pin FROM (
+  SELECT id, kind, lat, lon, dimmed,
+    CASE WHEN kind = 'event' THEN (SELECT title FROM posts WHERE id = shown.id) END AS title
+  FROM (${rows}) shown) pin)`;
+
+// Most views hold few posts. This gives nothing for the others, and stops early to find that out.
+const selectFewPins = viewStatement<MapReply>(
   postsInView => `
-  WITH matching AS MATERIALIZED (
-    SELECT post.id, post.kind, post.spot[0] AS lon, post.spot[1] AS lat,
-      post.reported_gone OR post.expires_at <= $now AS dimmed
-    FROM ${postsInView} AND ${MATCHES_FILTER}
-    LIMIT $maxPosts::integer + 1
-  ), total AS MATERIALIZED (
-    SELECT count(*) FROM matching
-  ), cells AS MATERIALIZED (
+  SELECT row_to_json(reply) FROM (
+    SELECT ${pinsOf(`${matching(postsInView)} LIMIT ${MAX_UNCLUSTERED_PINS + 1}`)} AS pins,
+      '[]'::json AS clusters, false AS truncated
+    OFFSET 0) reply
+  WHERE cardinality(pins) <= ${MAX_UNCLUSTERED_PINS}`,
+  select =>
+    batchedJsonStatement(select, {
+      box: 'box',
+      otherBox: 'box',
+      userId: 'uuid',
+      kind: 'post_kind',
+      now: 'timestamptz',
+      from: 'timestamptz',
+      until: 'timestamptz',
+      withOpenQuestions: 'boolean',
+    }),
+);
+
+// A cell with one post is a pin.
+const selectClusters = viewStatement<MapReply>(
+  postsInView => `
+  WITH cells AS MATERIALIZED (
     SELECT count(*), sum(lat) / count(*) AS lat, sum(lon) / count(*) AS lon,
       (array_agg(id))[1] AS id, min(kind) AS kind, bool_and(dimmed) AS dimmed
-    FROM matching
-    GROUP BY floor((lon + 180) / $cellWidth), floor((lat + 90) / $cellHeight),
-      CASE WHEN (TABLE total) <= ${MAX_UNCLUSTERED_PINS} THEN id END
+    FROM (${matching(postsInView)} LIMIT $maxPosts::integer + 1) post
+    GROUP BY floor((lon + 180) / $cellWidth), floor((lat + 90) / $cellHeight)
   )
   SELECT ${jsonObject({
-    pins: `ARRAY(SELECT row_to_json(pin) FROM (
-      SELECT id, kind, lat, lon, dimmed,
-        CASE WHEN kind = 'event' THEN (SELECT title FROM posts WHERE id = cells.id) END AS title
-      FROM cells WHERE count = 1) pin)`,
-    clusters: `ARRAY(SELECT row_to_json(cell) FROM (
+    pins: pinsOf('SELECT * FROM cells WHERE count = 1'),
+    clusters: `ARRAY(SELECT cell FROM (
       SELECT round(lat * 1e7) / 1e7 AS lat, round(lon * 1e7) / 1e7 AS lon, count
       FROM cells WHERE count > 1) cell)`,
-    truncated: '((TABLE total) > $maxPosts) IS TRUE',
+    truncated: '((SELECT sum(count) FROM cells) > $maxPosts) IS TRUE',
   })}`,
 );
 
@@ -101,8 +125,13 @@ export async function retireFromMap(db: Queryable, now: Date) {
 }
 
 export const mapQueries = (pool: Pool) => ({
-  view: (caller: Caller, query: MapQuery): Found<MapReply> =>
-    selectView(pool, query.bbox, { ...filterValues(caller, query), ...clusterGrid(query) }),
+  async view(caller: Caller, query: MapQuery): Found<MapReply> {
+    const filter = filterValues(caller, query);
+    return (
+      (await selectFewPins(pool, query.bbox, filter)) ??
+      selectClusters(pool, query.bbox, { ...filter, ...clusterGrid(query) })
+    );
+  },
 
   list: (caller: Caller, filter: MapFilter, cursor?: string): Found<Page<Post>> =>
     selectList(pool, filter.bbox, {

@@ -1,0 +1,32 @@
+import DataLoader from 'dataloader';
+import type { JsonText } from '../http/route';
+import { statement, type Queryable } from './statement';
+
+/** Small enough that a burst still spreads over several connections. */
+const CALLS_AT_ONCE = 8;
+
+/**
+ * A `jsonStatement` for a read so short that the round trip is most of its cost. Calls made at the
+ * same moment share one, and nothing is remembered. `types` gives each parameter's SQL type.
+ */
+export function batchedJsonStatement<Value>(select: string, types: Record<string, string>) {
+  const columns = Object.entries(types).map(([name, type]) => `"${name}" ${type}`);
+  const read = statement<{ json: JsonText<Value> | null }>(`
+    SELECT (${select.replace(/\$(\w+)/g, 'given."$1"')})::text AS json
+    FROM ROWS FROM (json_to_recordset($calls) AS (${columns.join()})) WITH ORDINALITY given
+    ORDER BY ordinality`);
+
+  const loaderFor = (db: Queryable) =>
+    new DataLoader(
+      async (calls: readonly object[]) =>
+        (await read.all(db, { calls: JSON.stringify(calls) })).map(({ json }) => json),
+      { cache: false, maxBatchSize: CALLS_AT_ONCE },
+    );
+  const loaders = new WeakMap<Queryable, ReturnType<typeof loaderFor>>();
+
+  return (db: Queryable, values: object) => {
+    const loader = loaders.get(db) ?? loaderFor(db);
+    loaders.set(db, loader);
+    return loader.load(values);
+  };
+}
