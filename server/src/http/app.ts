@@ -32,7 +32,7 @@ function respond<Parts extends AppParts>(route: Route<Parts>, parts: Parts): Req
       params: input(request, 'params'),
       query: input(request, 'query'),
       body: input(request, 'body'),
-      caller: { ...response.locals.signIn, now: new Date(parts.clock.now()) },
+      caller: { now: new Date(parts.clock.now()), ...response.locals.signIn },
       request,
       response,
     };
