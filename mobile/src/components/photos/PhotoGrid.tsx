@@ -10,6 +10,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (photos.length === 0) return null;
+  const alone = photos.length === 1;
   return (
     <View style={layout.row}>
       {photos.map((photo, index) => (
@@ -20,7 +21,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }) {
           style={layout.fill}
           testID="photo-open-button"
         >
-          <Thumbnail photo={photo} style={{ aspectRatio: photos.length === 1 ? 16 / 9 : 1 }} />
+          <Thumbnail photo={photo} sharp={alone} style={{ aspectRatio: alone ? 16 / 9 : 1 }} />
         </Tappable>
       ))}
     </View>

@@ -21,10 +21,17 @@ export function PhotoFrame({ uri, style }: { uri: string | null; style: StylePro
   );
 }
 
-export function Thumbnail({ photo, style }: { photo: Photo; style: StyleProp<ViewStyle> }) {
+interface Props {
+  photo: Photo;
+  style: StyleProp<ViewStyle>;
+  /** For a frame so wide that the small file would look blurred. */
+  sharp?: boolean;
+}
+
+export function Thumbnail({ photo, style, sharp }: Props) {
   return (
     <PhotoFrame
-      uri={photoUrl(useDevice().serverUrl, photo.object_key, 'thumbnail')}
+      uri={photoUrl(useDevice().serverUrl, photo.object_key, sharp ? 'full' : 'thumbnail')}
       style={style}
     />
   );
