@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { Me } from '@askyonder/core';
 import { createTokens } from '@askyonder/server/auth/tokens';
 import { createApp } from '@askyonder/server/http/app';
+import { createHttpServer, listen } from '@askyonder/server/http/listen';
 import { mapRoutes } from '@askyonder/server/routes/map';
 import { photoRoutes } from '@askyonder/server/routes/photos';
 import { placeRoutes } from '@askyonder/server/routes/places';
@@ -33,7 +33,7 @@ export async function startMemoryServer() {
     photoDir: 'unused',
   });
   const users = new Map<string, Me>();
-  const server = createApp(ROUTES, {
+  const app = createApp(ROUTES, {
     ...parts,
     ...accountQueries(users),
     ...contentQueries(users),
@@ -42,11 +42,11 @@ export async function startMemoryServer() {
     announcer: { announce: nobodyListens, disconnectSession: nobodyListens },
     wake: nobodyListens,
     pingDatabase: () => Promise.resolve(1),
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  });
+  const server = createHttpServer(app);
 
   return {
-    ...controls(`http://127.0.0.1:${(server.address() as AddressInfo).port}`),
+    ...controls(await listen(server, 'PORT', 0, '127.0.0.1')),
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

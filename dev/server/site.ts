@@ -16,7 +16,8 @@ export interface Address {
 
 /** Apart from `startSite`, so that a busy port is found before any slow work begins. */
 export async function claimAddress(port: number): Promise<Address> {
-  const http = createServer((_, response) =>
+  // Node's default closes an idle connection after five seconds, just as a client may reuse it.
+  const http = createServer({ keepAliveTimeout: 0 }, (_, response) =>
     response.writeHead(503, { Refresh: 1 }).end('AskYonder is starting.'),
   );
   const url = await listen(http, 'PORT', port, '127.0.0.1');
