@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { wordError } from '../../i18n/wordError';
+import { errorToShow } from '../../lib/apiError';
 import type { PagedList } from '../../lib/pagedList';
 import { layout } from '../../styles/layout';
 import { SPACE } from '../../styles/theme';
@@ -32,7 +33,8 @@ export function PagedListView<Item extends { id: string }>({
 
   function insteadOfItems() {
     if (list.isLoading) return <Spinner />;
-    if (list.error) return <LoadFailure error={list.error} onRetry={list.refresh} />;
+    const error = errorToShow(list.error, empty === null);
+    if (error) return <LoadFailure error={error} onRetry={list.refresh} />;
     return empty && <StatusMessage {...empty} testID={`${testID}-empty`} />;
   }
 
