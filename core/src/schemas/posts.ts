@@ -107,7 +107,6 @@ export const newPostSchema = z.discriminatedUnion('kind', [
   newPsaSchema,
   newEventSchema,
 ]);
-export type NewPostInput = z.input<typeof newPostSchema>;
 export type NewPost = z.output<typeof newPostSchema>;
 
 /** Laid over the stored post, which must then pass `newPostSchema`. */

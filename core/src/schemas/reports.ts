@@ -23,3 +23,6 @@ export const moderationSchema = z
   })
   .describe("Sent to the item's author alone");
 export type Moderation = z.infer<typeof moderationSchema>;
+
+export const isHidden = ({ moderation }: { moderation: Moderation | null }) =>
+  moderation !== null && moderation.state !== 'restored';

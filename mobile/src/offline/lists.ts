@@ -1,4 +1,4 @@
-import { hasEnded, type BoundingBox, type Post } from '@askyonder/core';
+import { hasEnded, type Post } from '@askyonder/core';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { useEffect, useMemo } from 'react';
@@ -19,8 +19,8 @@ import {
 import { useMapSearch } from './useMapSearch';
 
 /** The map's results as a list, newest first, led by the user's unsent posts. */
-export function useMapPosts(bbox?: BoundingBox): PagedList<Post> {
-  const { search, now, skip } = useMapSearch(bbox);
+export function useMapPosts(): PagedList<Post> {
+  const { search, now, skip } = useMapSearch();
   const posts = useAppSelector(selectPublicPosts);
   const queued = useAppSelector(selectQueuedPosts);
   const saved = useMemo(() => newestFirst(postsMatching(posts, search, now)), [posts, search, now]);

@@ -2,6 +2,7 @@ import {
   boxContains,
   expiryOf,
   hasEnded,
+  isHidden,
   isInWindow,
   type Author,
   type Pin,
@@ -52,7 +53,7 @@ export const selectQueuedPosts = createSelector(
 export const selectPublicPosts = createSelector([(state: RootState) => state.cache.posts], saved =>
   Object.values(saved)
     .map(({ post }) => post)
-    .filter(({ moderation }) => moderation === null || moderation.state === 'restored'),
+    .filter(post => !isHidden(post)),
 );
 
 /** Posts that have left the queue since the app started. */

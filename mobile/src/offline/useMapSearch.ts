@@ -8,11 +8,11 @@ import { useMapFilters, useViewport } from '../store/mapState';
 /** Time moves in steps, so that results keep their identity from one render to the next. */
 const TIME_STEP_MS = 10 * SECOND;
 
-/** The map's view and filters, or another box, whose changes are heard for as long as it is used. */
-export function useMapSearch(otherBox?: MapSearch['bbox']) {
+/** The map's view and filters, whose changes are heard for as long as it is used. */
+export function useMapSearch() {
   const viewport = useViewport();
   const filters = useMapFilters();
-  const bbox = otherBox ?? viewport?.bbox;
+  const bbox = viewport?.bbox;
   useRooms(bbox ? cellRoomsCovering(bbox) : []);
   const search: MapSearch = useMemo(() => ({ ...filters, bbox: bbox ?? WORLD }), [filters, bbox]);
   const now = Math.floor(useNow() / TIME_STEP_MS) * TIME_STEP_MS;

@@ -1,4 +1,4 @@
-import { hasEnded, type Post } from '@askyonder/core';
+import type { Post } from '@askyonder/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
@@ -19,7 +19,7 @@ export function EventsScreen() {
   const format = useFormat();
   const now = useNow();
   const list = useEvents();
-  const items = list.items.filter(event => !hasEnded(event, now));
+  const { items } = list;
   const newEvent = {
     label: t('composer.new.event'),
     onPress: () => navigation.navigate('Compose', { kind: 'event' }),
@@ -46,7 +46,7 @@ export function EventsScreen() {
     >
       <PagedListView
         testID="events-list"
-        list={{ ...list, items }}
+        list={list}
         header={items.length > 0 && <AppText variant="secondary">{t('events.scope')}</AppText>}
         renderItem={(event, index) => (
           <View>

@@ -1,4 +1,4 @@
-import { hasEnded, postHeadline } from '@askyonder/core';
+import { hasEnded, isHidden, postHeadline } from '@askyonder/core';
 import { useTranslation } from 'react-i18next';
 import { AnswerBox } from '../components/answers/AnswerBox';
 import { AnswerList } from '../components/answers/AnswerList';
@@ -18,7 +18,6 @@ import { PostHeader } from '../components/posts/PostHeader';
 import { useShareUrl } from '../components/posts/useShareUrl';
 import { QueuedRow } from '../components/queue/QueuedRow';
 import { ItemMenu } from '../components/trust/ItemMenu';
-import { isHidden } from '../components/trust/ModerationNotice';
 import { useNow } from '../hooks/useNow';
 import { useDeletePostMutation } from '../lib/posts';
 import { useAppNavigation, type ScreenProps } from '../navigation/routes';

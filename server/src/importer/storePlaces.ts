@@ -49,5 +49,3 @@ export async function storePlaces(
   await staging.finishImport(db);
   return { added, updated, skipped: reasons.reduce((sum, { count }) => sum + count, 0), reasons };
 }
-
-export type ImportCounts = Awaited<ReturnType<typeof storePlaces>>;

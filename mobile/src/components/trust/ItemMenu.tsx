@@ -1,4 +1,4 @@
-import { isEditable, type Answer, type Post } from '@askyonder/core';
+import { isEditable, isHidden, type Answer, type Post } from '@askyonder/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { Ban, Ellipsis, Flag, Pencil, Trash, UserRound } from '../common/icons';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { authorName } from '../posts/postWording';
-import { isHidden } from './ModerationNotice';
 import { ReportForm } from './ReportForm';
 
 interface Props {

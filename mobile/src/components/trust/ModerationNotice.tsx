@@ -1,10 +1,7 @@
-import type { Moderation } from '@askyonder/core';
+import { isHidden, type Moderation } from '@askyonder/core';
 import { useTranslation } from 'react-i18next';
 import { EyeOff, ShieldCheck } from '../common/icons';
 import { Notice } from '../common/Notice';
-
-export const isHidden = ({ moderation }: { moderation: Moderation | null }) =>
-  moderation !== null && moderation.state !== 'restored';
 
 /** Tells an author what became of a reported item. */
 export function ModerationNotice({ moderation }: { moderation: Moderation | null }) {
